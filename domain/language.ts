@@ -1,0 +1,3 @@
+export const LANGUAGES = ['en', 'hi', 'bn'] as const;
+
+export type Language = (typeof LANGUAGES)[number];
