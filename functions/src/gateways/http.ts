@@ -4,9 +4,8 @@ export interface GatewayRequest {
   /** Starts every error message. */
   gatewayName: string;
   url: string;
-  method: 'GET' | 'POST';
-  headers?: Record<string, string>;
-  body?: string;
+  headers: Record<string, string>;
+  body: string;
   /** Covers the reply's body as well as its headers. */
   timeoutMs: number;
 }
@@ -21,12 +20,12 @@ export function joinUrl(baseUrl: string, path: string): string {
  * Returns the body of a 2xx reply. Errors carry neither a `cause` nor the reply's body, because
  * both can quote the request, and errors are logged.
  */
-export async function fetchReply({ gatewayName, url, timeoutMs, ...init }: GatewayRequest): Promise<string> {
+export async function postRequest({ gatewayName, url, timeoutMs, ...init }: GatewayRequest): Promise<string> {
   const signal = AbortSignal.timeout(timeoutMs);
   let response: Response;
   let body: string;
   try {
-    response = await fetch(url, { ...init, signal, redirect: 'manual' });
+    response = await fetch(url, { ...init, method: 'POST', signal, redirect: 'manual' });
     body = await response.text();
   } catch (error) {
     if (signal.aborted) throw new Error(`${gatewayName} timed out after ${timeoutMs} ms`);

@@ -1,7 +1,7 @@
 import { Webhook } from 'standardwebhooks';
 import * as v from 'valibot';
 import type { PaymentGateway, TransferResult } from '../ports';
-import { fetchReply, joinUrl, parseJsonBody } from './http';
+import { joinUrl, parseJsonBody, postRequest } from './http';
 
 export interface PaymentGatewayOptions {
   /** The base URL, without `/transfers`. */
@@ -31,10 +31,9 @@ export function createPaymentGateway({
 
   return {
     async submitTransfer(order): Promise<TransferResult> {
-      const body = await fetchReply({
+      const body = await postRequest({
         gatewayName: GATEWAY_NAME,
         url: joinUrl(url, 'transfers'),
-        method: 'POST',
         headers: {
           Authorization: `Bearer ${apiKey}`,
           'Content-Type': 'application/json',
