@@ -1,0 +1,4 @@
+export interface HttpReply {
+  status: number;
+  body?: object;
+}
