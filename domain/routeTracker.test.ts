@@ -186,6 +186,11 @@ describe('routes that overlap themselves', () => {
     expect(trackFixes(outAndBack, fixes).remainingMeters).toEqual(matchApproximately(200));
   });
 
+  it('does not skip a U-turn for one fix on the opposite carriageway', () => {
+    const fixes = [...createDrive([0, 0], [770, 0]), createFix([785, -45])];
+    expect(trackFixes(dualCarriageway, fixes).nextTurn?.maneuver).toBe('right');
+  });
+
   it('follows an early U-turn onto the opposite carriageway', () => {
     const fixes = createDrive([0, 0], [300, 0], [300, -20], [220, -20]);
     expect(trackFixes(dualCarriageway, fixes).remainingMeters).toEqual(matchApproximately(220));
@@ -200,6 +205,10 @@ describe('routes that overlap themselves', () => {
 describe('leaving the route', () => {
   it('reports three consecutive fixes off the route', () => {
     expect(trackFixes(zigzag, repeatFix(3, [200, 50])).isOffRoute).toBe(true);
+  });
+
+  it('does not take a borderline fix for a return to the route', () => {
+    expect(trackFixes(zigzag, [...repeatFix(3, [200, 50]), createFix([200, 35])]).isOffRoute).toBe(true);
   });
 
   it('tolerates outliers that are not three in a row', () => {

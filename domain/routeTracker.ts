@@ -12,10 +12,12 @@ import type { Route, Turn } from './route';
 const MAX_ACCURACY_METERS = 50;
 const MIN_OFF_ROUTE_METERS = 40;
 const OFF_ROUTE_FIX_COUNT = 3;
+/** A fix less than this far inside the off-route radius neither adds to the count nor resets it. */
+const HYSTERESIS_METERS = 10;
 /** Bounds the cost of skipping part of the route, so that a few fixes can prove a shortcut. */
 const MAX_TRANSITION_COST = 150;
-/** A match less than this far behind the progress is noise, and does not lengthen the line. */
-const MAX_JITTER_METERS = 50;
+/** At a U-turn or roundabout, noise can move a match this far along the route. */
+const MAX_JITTER_METERS = 120;
 const MIN_MOVING_METERS_PER_SECOND = 0.5;
 /** Keeps a turn current while noise puts the vehicle just past it. */
 const TURN_PASSED_METERS = 10;
@@ -125,6 +127,18 @@ export function createRouteTracker(route: Route): RouteTracker {
   };
 }
 
+function findBestCandidate(candidates: readonly Candidate[]): Candidate {
+  return candidates.reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best));
+}
+
+/** Keeps noise from moving the progress back, or from skipping a tight bend on a single fix. */
+function smoothProgress(tracker: RouteTracker, matchedMeters: number, movedMeters: number): number {
+  const { progressMeters, candidates } = tracker;
+  if (Math.abs(matchedMeters - progressMeters) > MAX_JITTER_METERS) return matchedMeters;
+  const reachableMeters = findBestCandidate(candidates).routeMeters + movedMeters;
+  return Math.max(progressMeters, Math.min(matchedMeters, reachableMeters));
+}
+
 /** Uses the order of fixes and never `fix.time`, so gaps and clock jumps need no special case. */
 export function advanceRouteTracker(tracker: RouteTracker, fix: Fix): RouteTracker {
   const { points, segments } = tracker;
@@ -134,23 +148,21 @@ export function advanceRouteTracker(tracker: RouteTracker, fix: Fix): RouteTrack
   const radiusMeters = Math.max(MIN_OFF_ROUTE_METERS, 2 * accuracy);
   const nearbyCandidates = findCandidates(segments, measureOffset(points[0], fix), radiusMeters);
   if (nearbyCandidates.length === 0) return { ...tracker, offRouteFixCount: tracker.offRouteFixCount + 1 };
-  if (isParkedDrift(tracker, fix)) return { ...tracker, offRouteFixCount: 0 };
+
+  const isOnRoute = findBestCandidate(nearbyCandidates).cost <= radiusMeters - HYSTERESIS_METERS;
+  const offRouteFixCount = isOnRoute ? 0 : tracker.offRouteFixCount;
+  if (isParkedDrift(tracker, fix)) return { ...tracker, offRouteFixCount };
 
   const movedMeters = measureDistance(tracker.matchedPosition ?? points[0], fix);
   const candidates = nearbyCandidates.map(candidate =>
     addTransitionCost(candidate, tracker.candidates, movedMeters),
   );
-  const { routeMeters } = candidates.reduce((best, candidate) =>
-    candidate.cost < best.cost ? candidate : best,
-  );
-  const regressionMeters = tracker.progressMeters - routeMeters;
-  const isJitter = regressionMeters > 0 && regressionMeters < MAX_JITTER_METERS;
   return {
     ...tracker,
     candidates,
     matchedPosition: { lat: fix.lat, lng: fix.lng },
-    progressMeters: isJitter ? tracker.progressMeters : routeMeters,
-    offRouteFixCount: 0,
+    progressMeters: smoothProgress(tracker, findBestCandidate(candidates).routeMeters, movedMeters),
+    offRouteFixCount,
   };
 }
 
