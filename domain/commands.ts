@@ -4,7 +4,7 @@ import { createCodeSchema, START_CODE_LENGTH } from './input';
 import { DRIVER_CANCEL_REASONS } from './records';
 
 export const MAX_FIXES_PER_COMMAND = 30;
-export const MAX_COMMANDS_PER_BATCH = 40;
+export const MAX_COMMANDS_PER_BATCH = 20;
 
 const tripActionSchema = v.variant('type', [
   v.object({ type: v.literal('arrive') }),

@@ -13,6 +13,8 @@ export interface Offset {
 
 const METERS_PER_DEGREE = 111_195;
 const RADIANS_PER_DEGREE = Math.PI / 180;
+/** A typical ratio of road distance to straight-line distance in a town. */
+const DETOUR_FACTOR = 1.3;
 
 /** Rounded because `Math.cos` may differ in its last bit between Hermes and V8, and both must agree. */
 function getMetersPerLongitudeDegree(lat: number): number {
@@ -38,6 +40,11 @@ export function movePoint(from: Point, { east, north }: Offset): Point {
 export function measureDistance(from: Point, to: Point): number {
   const { east, north } = measureOffset(from, to);
   return Math.sqrt(east * east + north * north);
+}
+
+/** For when no route is known. */
+export function estimateRoadDistance(from: Point, to: Point): number {
+  return measureDistance(from, to) * DETOUR_FACTOR;
 }
 
 /** Returns degrees clockwise from north, in [0, 360). */

@@ -38,11 +38,11 @@ export function getDayStartTime(day: Day): number {
 }
 
 /** Calendar arithmetic needs no zone; local noon keeps it clear of daylight-saving transitions. */
-function parseDay(day: Day): Date {
+export function parseDay(day: Day): Date {
   return new Date(`${day}T12:00:00`);
 }
 
-function formatDay(date: Date): Day {
+export function formatDay(date: Date): Day {
   return format(date, DAY_PATTERN);
 }
 

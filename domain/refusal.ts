@@ -1,4 +1,4 @@
-/** Why an action was refused. The app words each reason; the last five arise only on the phone. */
+/** Why an action was refused. The app words each reason. */
 export const REFUSAL_REASONS = [
   'invalid_input',
   'not_signed_in',
@@ -33,7 +33,12 @@ export const REFUSAL_REASONS = [
   'ride_in_progress',
   'invalid_ride_length',
   'cash_only',
+  // The rest arise only on the phone.
   'no_connection',
+  'withdrawal_unconfirmed',
+  'camera_denied',
+  'photo_unreadable',
+  'app_missing',
   'location_needed',
   'unsent_work',
   'storage_failed',

@@ -11,6 +11,10 @@ export function isCommandProcessed(trip: Trip, command: TripCommand): boolean {
   return command.sequence <= (trip.processedSequences[command.sessionId] ?? 0);
 }
 
+export function markProcessed(trip: Trip, { sessionId, sequence }: TripCommand): Trip {
+  return { ...trip, processedSequences: { ...trip.processedSequences, [sessionId]: sequence } };
+}
+
 function recordRefusedCode(trip: Trip, code: string, now: number): Trip {
   // A retry after a lost reply must not cost a second try.
   if (trip.refusedStartCodes.includes(code)) return trip;
@@ -38,7 +42,7 @@ export function replayCommands(
 
   for (const command of commands) {
     if (isCommandProcessed(trip, command)) continue;
-    const { action, sessionId, sequence } = command;
+    const { action } = command;
     const { trip: applied, refusal } = applyCommand(trip, command, context);
 
     if (refusal === 'start_code_paused') return { trip, refusal };
@@ -46,7 +50,7 @@ export function replayCommands(
       return { trip: recordRefusedCode(trip, action.code, context.latestTime), refusal };
     }
 
-    trip = { ...applied, processedSequences: { ...applied.processedSequences, [sessionId]: sequence } };
+    trip = markProcessed(applied, command);
     if (refusal && RIDE_ACTION_TYPES.includes(action.type)) {
       trip = escalateToOperator(trip, clampCommandTime(trip, command, context.latestTime));
     }

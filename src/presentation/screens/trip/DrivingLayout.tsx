@@ -1,0 +1,117 @@
+import { getCurrentLeg } from '@tipahiya/domain/trip';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { IconButton } from '../../../shared/components/button';
+import { layoutStyles } from '../../../shared/components/layout';
+import { useText } from '../../../shared/i18n/TextContext';
+import { useTheme } from '../../../shared/theme/ThemeProvider';
+import { SPACING, TARGET } from '../../../shared/theme/tokens';
+import { AccessNotice } from '../../components/AccessNotice';
+import { MapControls } from '../../components/MapControls';
+import { RefusalDialog } from '../../components/RefusalNotice';
+import { ThemedMap } from '../../components/ThemedMap';
+import { useAction } from '../../hooks/useAction';
+import { useTrip } from '../../hooks/useRecords';
+import { useDriverServices } from '../../providers/services';
+import { SafetyButton } from './SafetyButton';
+import { TripSheet } from './TripSheet';
+import { TurnBanner } from './TurnBanner';
+
+const CONTROLS_HEIGHT = TARGET.standard + SPACING.small;
+
+interface DrivingLayoutProps {
+  summary: ReactNode;
+  /** The screen's actions, which stay below the sheet. */
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps): ReactElement {
+  const { access, guidance, position, ports } = useDriverServices();
+  const text = useText();
+  const { colors } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  const trip = useTrip();
+  const progress = useStore(guidance.store, state => state.progress);
+  const vehicle = useStore(position.store, state => state.vehicle);
+  const hasAccessProblem = useStore(access.store, state => state.problem !== null);
+  const [isFollowing, setFollowing] = useState(true);
+  const [mapHeight, setMapHeight] = useState(0);
+  const [bannerHeight, setBannerHeight] = useState(0);
+  const [settledSheetTop, setSettledSheetTop] = useState(Infinity);
+  const sheetTop = useSharedValue(0);
+  const controlsStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: sheetTop.get() - CONTROLS_HEIGHT }],
+  }));
+
+  const leg = getCurrentLeg(trip);
+  const destination = trip[leg];
+  const directionLine = vehicle && { points: [vehicle, destination], isDashed: true };
+  const openMaps = useAction(() => ports.systemApps.openDirections(destination));
+
+  return (
+    <View style={layoutStyles.fill}>
+      <View style={styles.mapArea} onLayout={event => setMapHeight(event.nativeEvent.layout.height)}>
+        <ThemedMap
+          camera={isFollowing ? 'heading_up' : 'free'}
+          vehicle={vehicle}
+          pickup={leg === 'pickup' ? destination : null}
+          drop={leg === 'drop' ? destination : null}
+          line={progress ? { points: progress.remainingPath, isDashed: false } : directionLine}
+          insets={{ top: bannerHeight, bottom: Math.max(0, mapHeight - settledSheetTop) + CONTROLS_HEIGHT }}
+          onPan={() => setFollowing(false)}
+        />
+        <View
+          style={[styles.banner, { paddingTop: top + SPACING.small }]}
+          onLayout={event => setBannerHeight(event.nativeEvent.layout.height)}
+        >
+          {hasAccessProblem ? (
+            <AccessNotice title={text.access.neededOnTrip} />
+          ) : (
+            <TurnBanner progress={progress} />
+          )}
+        </View>
+        <Animated.View style={[layoutStyles.row, styles.controls, controlsStyle]}>
+          <SafetyButton isFloating />
+          <View style={styles.spacer} />
+          <IconButton
+            label={text.guidance.openMaps}
+            icon="diamond-turn-right"
+            isFloating
+            onPress={openMaps.run}
+          />
+          <MapControls isFollowing={isFollowing} onRecentre={() => setFollowing(true)} />
+        </Animated.View>
+        <TripSheet
+          summary={summary}
+          maxHeight={mapHeight - bannerHeight - CONTROLS_HEIGHT}
+          topPosition={sheetTop}
+          onSettle={setSettledSheetTop}
+        >
+          {children}
+        </TripSheet>
+      </View>
+      <View style={[styles.footer, { backgroundColor: colors.page, paddingBottom: bottom + SPACING.medium }]}>
+        {footer}
+      </View>
+      <RefusalDialog action={openMaps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapArea: { flex: 1, overflow: 'hidden' },
+  banner: { paddingHorizontal: SPACING.medium, paddingBottom: SPACING.small, pointerEvents: 'box-none' },
+  controls: {
+    position: 'absolute',
+    top: 0,
+    left: SPACING.medium,
+    right: SPACING.medium,
+    pointerEvents: 'box-none',
+  },
+  spacer: { flex: 1, pointerEvents: 'none' },
+  footer: { gap: SPACING.small, paddingHorizontal: SPACING.list, paddingTop: SPACING.small },
+});

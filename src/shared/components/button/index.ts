@@ -1,0 +1,3 @@
+export { Button, type ButtonProps } from './Button';
+export { IconButton } from './IconButton';
+export { Touchable } from './Touchable';

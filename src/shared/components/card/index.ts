@@ -1,0 +1,4 @@
+export { AmountRow } from './AmountRow';
+export { Card } from './Card';
+export { Chip } from './Chip';
+export { MenuRow } from './MenuRow';

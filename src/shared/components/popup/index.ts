@@ -1,0 +1,2 @@
+export { Dialog, DialogsSuspendedContext } from './Dialog';
+export { DialogFrame } from './DialogFrame';

@@ -1,0 +1,2 @@
+export { AppText, MAX_FONT_SCALE } from './AppText';
+export { Icon } from './Icon';

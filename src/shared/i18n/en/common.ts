@@ -1,0 +1,37 @@
+import { enUS } from 'date-fns/locale/en-US';
+
+export const commonText = {
+  common: {
+    appName: 'Tipahiya',
+    languageName: 'English',
+    back: 'Back',
+    close: 'Close',
+    ok: 'OK',
+    done: 'Done',
+    save: 'Save',
+    notNow: 'Not now',
+    retry: 'Try again',
+    loading: 'Loading…',
+    loadMore: 'Show more',
+    openSettings: 'Open settings',
+    unrated: 'New',
+    offlineBanner: 'Offline – reconnecting',
+    loadFailed: 'Could not load this',
+    loadFailedBody: 'Check your signal and try again.',
+    showingSaved: 'Showing what was last loaded',
+    crashed: 'This screen stopped working',
+    crashedBody: 'Your trip and your money are safe.',
+    reopen: 'Open again',
+    discardTitle: 'Leave without sending?',
+    discard: 'Leave',
+    keepEditing: 'Stay here',
+    backToTrip: 'Back to my trip',
+  },
+  units: { meters: 'm', kilometres: 'km', minutes: 'min' },
+  dates: {
+    locale: enUS,
+    today: 'Today',
+    yesterday: 'Yesterday',
+    clockTime: (time: string, hour: number): string => `${time} ${hour < 12 ? 'am' : 'pm'}`,
+  },
+};

@@ -1,0 +1,77 @@
+import type { InputProblem } from '@tipahiya/domain/input';
+import type { RefusalReason } from '@tipahiya/domain/refusal';
+
+const refusals: Record<RefusalReason, [title: string, advice: string]> = {
+  invalid_input: ['Some details are not valid', 'Check them and try again.'],
+  not_signed_in: ['You are not signed in', 'Sign in again.'],
+  not_found: ['This was not found', 'Go back and try again.'],
+  session_replaced: ['Signed in on another phone', 'Sign in again to use this one.'],
+  account_closed: ['This account is being deleted', 'You can make a new one in an hour.'],
+  resend_too_soon: ['A code was just sent', 'Wait a little before asking again.'],
+  rate_limited: ['Too many codes asked for', 'Try again later.'],
+  sms_failed: ['The SMS could not be sent', 'Try again. This try was not counted.'],
+  code_incorrect: ['Code incorrect', 'Check the SMS and try again.'],
+  code_expired: ['This code has expired', 'Ask for a new code.'],
+  code_exhausted: ['No tries left for this code', 'Ask for a new code.'],
+  profile_missing: ['Your profile is not complete', 'Fill it in first.'],
+  not_approved: ['Awaiting approval', 'You can go online once the office approves you.'],
+  suspended: ['Account suspended', 'Contact the office. You can still withdraw your money.'],
+  trip_in_progress: ['Finish trip first', 'You can do this once the trip is over and paid.'],
+  request_unavailable: ['Request no longer available', 'Stay online for the next one.'],
+  driver_offline: ['Your position has not reached us', 'Check your signal and GPS, then try again.'],
+  too_far_from_pickup: ['This pickup is now over 3 km away', 'Stay online for a nearer one.'],
+  not_at_pickup: ['You are not at the pickup yet', 'Come within 100 m of it.'],
+  wait_not_over: ['The wait is not over', 'Give the rider 5 minutes.'],
+  wrong_start_code: ['Wrong code', 'Ask the rider to read it again.'],
+  start_code_paused: ['Too many wrong codes', 'Wait a little and try again.'],
+  wrong_state: ['This has already changed', 'Check the screen and try again.'],
+  route_unavailable: ['No route found', 'Use your maps app.'],
+  too_many_reports: ['This trip has too many reports', 'Contact the office.'],
+  below_minimum: ['Minimum withdrawal is ₹100', 'Withdraw when you have ₹100 or more.'],
+  insufficient_balance: ['That is more than your balance', 'Enter a smaller amount.'],
+  balance_remaining: ['You still have money in your wallet', 'Withdraw it before deleting your account.'],
+  transfer_pending: ['A payment is still on its way', 'Try again once it has finished.'],
+  rider_blocked: ['This rider is blocked', 'Contact the office.'],
+  ride_in_progress: ['Another ride is under way', 'Finish that one first.'],
+  invalid_ride_length: ['This ride is too short or too long', 'Choose another drop.'],
+  cash_only: ['Only cash is accepted here', 'Choose cash.'],
+  no_connection: ['No connection', 'Check your signal and try again.'],
+  withdrawal_unconfirmed: [
+    'We could not confirm this withdrawal',
+    'Try again here. It will not be paid twice.',
+  ],
+  camera_denied: ['The camera is not allowed', 'Allow it in settings, or choose from the gallery.'],
+  photo_unreadable: ['This photo could not be opened', 'Take or choose another one.'],
+  app_missing: ['No app on this phone can open that', 'Install one and try again.'],
+  location_needed: ['Your position is not known yet', 'Switch on GPS and try again.'],
+  unsent_work: ['A trip has not been sent yet', 'Find signal so that it is sent, then try again.'],
+  storage_failed: ['This phone could not save', 'Free some space on it and try again.'],
+  unexpected: ['Something went wrong', 'Try again in a moment.'],
+};
+
+const inputProblems: Record<InputProblem, string> = {
+  phone_length: 'A mobile number has 10 digits',
+  phone_first_digit: 'A mobile number starts with 6, 7, 8 or 9',
+  name_empty: 'Enter your name',
+  name_too_long: 'A name can have at most 100 characters',
+  registration_empty: 'Enter the number on your plate',
+  registration_too_long: 'A registration can have at most 20 characters',
+  amount_format: 'Enter the amount in digits, like 250',
+  amount_decimals: 'Use at most two digits after the point',
+  amount_not_positive: 'Enter an amount above ₹0',
+  amount_too_large: 'Enter at most ₹10,00,000',
+  kilometres_range: 'Enter a number from 1 to 300',
+  note_too_long: 'Write at most 500 characters',
+  photo_missing: 'Add a photo of your licence',
+  photo_invalid: 'This photo cannot be used. Take another one',
+};
+
+export const errorText = {
+  refusals,
+  inputProblems,
+  refusalDetails: {
+    triesLeft: (count: number): string =>
+      count === 0 ? 'No tries left. Ask for a new code.' : `Tries left: ${count}`,
+    retryIn: (countdown: string): string => `Try again in ${countdown}`,
+  },
+};

@@ -1,0 +1,7 @@
+import { accountText } from './account';
+import { commonText } from './common';
+import { errorText } from './errors';
+import { moneyText } from './money';
+import { rideText } from './ride';
+
+export const en = { ...commonText, ...errorText, ...accountText, ...rideText, ...moneyText };

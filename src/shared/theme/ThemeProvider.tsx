@@ -1,0 +1,54 @@
+import { dark, light, mapping } from '@eva-design/eva';
+import { ApplicationProvider } from '@ui-kitten/components';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { PALETTES, type Colors } from './tokens';
+
+export interface Theme {
+  isDark: boolean;
+  colors: Colors;
+}
+
+const THEMES = {
+  light: { isDark: false, colors: PALETTES.light },
+  dark: { isDark: true, colors: PALETTES.dark },
+};
+
+/** UI Kitten compiles its whole mapping at launch, so it is given only the components in use. */
+const EVA_MAPPING = {
+  ...mapping,
+  components: { Text: mapping.components.Text, Layout: mapping.components.Layout },
+};
+
+function createEvaTheme({ isDark, colors }: Theme): Record<string, string> {
+  return {
+    ...(isDark ? dark : light),
+    'color-primary-500': colors.fill,
+    'background-basic-color-1': colors.page,
+    'background-basic-color-2': colors.card,
+    'background-basic-color-3': colors.band,
+    'text-basic-color': colors.text,
+  };
+}
+
+const EVA_THEMES = { light: createEvaTheme(THEMES.light), dark: createEvaTheme(THEMES.dark) };
+
+const ThemeContext = createContext<Theme>(THEMES.light);
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+interface ThemeProviderProps {
+  scheme: keyof typeof THEMES;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ scheme, children }: ThemeProviderProps): ReactElement {
+  return (
+    <ThemeContext value={THEMES[scheme]}>
+      <ApplicationProvider mapping={EVA_MAPPING} theme={EVA_THEMES[scheme]}>
+        {children}
+      </ApplicationProvider>
+    </ThemeContext>
+  );
+}
