@@ -1,7 +1,7 @@
 import type { CallableInput } from '@tipahiya/domain/api';
 import { getRating } from '@tipahiya/domain/driver';
 import { calculateFare } from '@tipahiya/domain/fare';
-import { measureDistance, type Point } from '@tipahiya/domain/geometry';
+import { estimateRoadDistance, measureDistance, type Point } from '@tipahiya/domain/geometry';
 import type { RideRequest, RideView } from '@tipahiya/domain/records';
 import { Refusal } from '@tipahiya/domain/refusal';
 import { isTripLive } from '@tipahiya/domain/trip';
@@ -18,8 +18,6 @@ const INDIA_BOUNDS = { south: 6, north: 37.5, west: 68, east: 97.5 };
 const MIN_RIDE_METERS = 100;
 const MAX_RIDE_METERS = 30_000;
 const ESTIMATE_TIMEOUT_MS = 1500;
-/** A typical ratio of road distance to straight-line distance in a town. */
-const DETOUR_FACTOR = 1.3;
 
 function isInIndia({ lat, lng }: Point): boolean {
   const { south, north, west, east } = INDIA_BOUNDS;
@@ -50,7 +48,13 @@ async function verifyRider(
   return snapshot;
 }
 
-function createRideView({ id, riderId, estFarePaise, paymentMethod, createdAt }: RideRequest): RideView {
+export function createRideView({
+  id,
+  riderId,
+  estFarePaise,
+  paymentMethod,
+  createdAt,
+}: RideRequest): RideView {
   return {
     id,
     riderId,
@@ -106,7 +110,7 @@ export async function requestRide(
   if (rider.lastRideId === requestId) return;
 
   const now = context.clock.now();
-  const estimatedMeters = Math.round(route?.distanceMeters ?? measureDistance(pickup, drop) * DETOUR_FACTOR);
+  const estimatedMeters = Math.round(route?.distanceMeters ?? estimateRoadDistance(pickup, drop));
   const request: RideRequest = {
     ...createNextRound({ round: 0, askedDriverIds: [] }, driverIds, now),
     id: requestId,

@@ -17,6 +17,10 @@ const SWEEP_BATCH_SIZE = 100;
 /** A state only moves up this order, so repeated, late and reordered results all end the same way. */
 const STATE_ORDER: TransferState[] = ['pending', 'failed', 'succeeded'];
 
+function isAdvance(from: TransferState, to: TransferState): boolean {
+  return STATE_ORDER.indexOf(to) > STATE_ORDER.indexOf(from);
+}
+
 async function applyChargeResult(
   context: DataContext,
   transaction: Transaction,
@@ -61,7 +65,7 @@ export async function settleTransfer(
     const stored = requireRecord(await transaction.get(transferRef));
     if (stored.amountPaise !== result.amountPaise)
       throw new Refusal('invalid_input', { field: 'amountPaise' });
-    if (STATE_ORDER.indexOf(result.state) <= STATE_ORDER.indexOf(stored.state)) return null;
+    if (!isAdvance(stored.state, result.state)) return null;
 
     const transfer = { ...stored, state: result.state };
     if (transfer.kind === 'charge') await applyChargeResult(context, transaction, transfer);
@@ -85,7 +89,7 @@ export async function settleTransferManually(
     driverId,
     state: storedState,
   } = requireRecord(await context.db.transfers.doc(id).get());
-  if (storedState !== 'pending') throw new Error(`Transfer ${id} has already ${storedState}.`);
+  if (!isAdvance(storedState, state)) throw new Error(`Transfer ${id} has already ${storedState}.`);
   await settleTransfer(context, { id, state, amountPaise }, transaction =>
     recordAudit(context, transaction, { action: `transfer_${state}`, targetId: id, driverId, note }),
   );
@@ -108,9 +112,13 @@ export async function submitTransfer(context: ServerContext, id: string): Promis
   }
 }
 
-export async function listPendingTransfers({ db }: DataContext): Promise<Transfer[]> {
-  const { docs } = await db.transfers.where('state', '==', 'pending').get();
-  return docs.map(snapshot => snapshot.data()).sort((a, b) => a.createdAt - b.createdAt);
+/** Includes failed refunds, which the rider is still owed. */
+export async function listOpenTransfers({ db }: DataContext): Promise<Transfer[]> {
+  const pending = await db.transfers.where('state', '==', 'pending').get();
+  const failedRefunds = await db.transfers.where('state', '==', 'failed').where('kind', '==', 'refund').get();
+  return [...pending.docs, ...failedRefunds.docs]
+    .map(snapshot => snapshot.data())
+    .sort((a, b) => a.createdAt - b.createdAt);
 }
 
 /** Settles whatever a lost request or callback left pending, least recently attempted first. */
