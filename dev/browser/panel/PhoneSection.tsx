@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '@tipahiya/domain/time';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+import type { LocationProblem } from '../../../src/infrastructure/ports';
+import type { Simulator } from '../phone/simulator';
+
+const LOCATION_CHOICES: Record<LocationProblem | '', string> = {
+  '': 'Allowed all the time',
+  foreground_denied: 'Denied',
+  background_denied: 'Only while using the app',
+  approximate_only: 'Approximate only',
+  gps_off: 'GPS off',
+};
+
+export function PhoneSection({ simulator: { device, activity } }: { simulator: Simulator }): ReactElement {
+  const { locationProblem, isNetworkCut, isBatteryRestricted, clockErrorMs } = useStore(device);
+  const outputs = useStore(activity, state => state.outputs);
+  return (
+    <>
+      <section>
+        <h2>Phone settings</h2>
+        <label>
+          Location
+          <select
+            value={locationProblem ?? ''}
+            onChange={({ target }) =>
+              device.setState({ locationProblem: (target.value as LocationProblem) || null })
+            }
+          >
+            {Object.entries(LOCATION_CHOICES).map(([value, label]) => (
+              <option key={value} value={value}>
+                {label}
+              </option>
+            ))}
+          </select>
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={isNetworkCut}
+            onChange={({ target }) => device.setState({ isNetworkCut: target.checked })}
+          />
+          Cut the network
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={isBatteryRestricted}
+            onChange={({ target }) => device.setState({ isBatteryRestricted: target.checked })}
+          />
+          Battery saver
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={clockErrorMs !== 0}
+            onChange={({ target }) => device.setState({ clockErrorMs: target.checked ? 10 * MINUTE_MS : 0 })}
+          />
+          Clock ten minutes fast
+        </label>
+        <p>Reload the page to kill and reopen the app.</p>
+      </section>
+      <section>
+        <h2>Voice, alerts and calls</h2>
+        {outputs.length === 0 && <p>What the phone would say, ring or open shows here.</p>}
+        <ul>
+          {outputs.slice(0, 6).map(({ kind, text }, index) => (
+            <li key={index}>
+              <b>{kind}:</b> {text}
+            </li>
+          ))}
+        </ul>
+      </section>
+    </>
+  );
+}
