@@ -2,7 +2,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 
 const SHIPPED = ['./index.ts', './src', './domain', './functions', './operator'];
-const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
+const TESTS = ['**/*.test.{ts,tsx}', 'test/**', 'bench/*.ts'];
 
 /** Each entry lists the directories that `target` must not import from. */
 const IMPORT_ZONES = [

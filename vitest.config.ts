@@ -8,7 +8,10 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{domain,src,functions,operator,dev}/**/*.test.ts', 'test/configuration/*.test.ts'],
+          include: [
+            '{domain,src,functions,operator,dev}/**/*.test.ts',
+            'test/{configuration,outbox}/*.test.ts',
+          ],
           testTimeout: 60_000,
         },
       },

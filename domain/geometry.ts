@@ -1,4 +1,4 @@
-import { decode, encode } from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 
 export interface Point {
   lat: number;
@@ -62,9 +62,9 @@ export function interpolatePoint(from: Point, to: Point, fraction: number): Poin
 
 /** Encodes with five decimals, the precision of every stored polyline. */
 export function encodePolyline(points: Point[]): string {
-  return encode(points.map(({ lat, lng }) => [lat, lng]));
+  return polylineCodec.encode(points.map(({ lat, lng }) => [lat, lng]));
 }
 
 export function decodePolyline(polyline: string, precision = 5): Point[] {
-  return decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));
+  return polylineCodec.decode(polyline, precision).map(([lat, lng]) => ({ lat, lng }));
 }

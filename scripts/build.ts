@@ -15,7 +15,7 @@ function assertNoDevCode(bundleName: string, sources: string[]): void {
 
 assertNoDevCode(
   'functions/dist/index.js',
-  await bundleFunctions('functions/src/index.ts', 'functions/dist', '24'),
+  await bundleFunctions('functions/src/index.cts', 'functions/dist', '24'),
 );
 
 if (!process.argv.includes('--functions-only')) {

@@ -24,5 +24,5 @@ export async function exportApp(
       env: { ...OFFLINE_ENVIRONMENT, ...TREE_SHAKING },
     },
   );
-  return JSON.parse(await readFile(`${outputDirectory}/metadata.json`, 'utf8')).platforms;
+  return JSON.parse(await readFile(`${outputDirectory}/metadata.json`, 'utf8')).fileMetadata;
 }

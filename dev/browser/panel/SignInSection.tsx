@@ -21,6 +21,7 @@ export function SignInSection({ driver }: PanelState): ReactElement {
         SMS code{message && ` for ${message.phone}`}:{' '}
         <output aria-label="SMS code">{message?.text.match(/\d{6}/) ?? '–'}</output>
       </p>
+      {driver && <p>Signed in: {driver.phone}</p>}
       <button
         disabled={!driver || driver.status === 'approved'}
         onClick={() => sendControl('/panel/approve', { driverId: driver?.id })}

@@ -1,5 +1,5 @@
 import { inspect } from 'node:util';
-import { encode } from '@googlemaps/polyline-codec';
+import polylineCodec from '@mapbox/polyline';
 import { decodePolyline } from '@tipahiya/domain/geometry';
 import { describe, expect, it } from 'vitest';
 import {
@@ -16,8 +16,15 @@ const points = [origin, { lat: 30.731, lng: 76.78 }, { lat: 30.731, lng: 76.781 
 const start = { type: 1, begin_shape_index: 0 };
 const arrival = { type: 4, begin_shape_index: 3 };
 
+function encodeShape(shape) {
+  return polylineCodec.encode(
+    shape.map(({ lat, lng }) => [lat, lng]),
+    6,
+  );
+}
+
 function createReply(legOverrides = {}) {
-  const leg = { shape: encode(points, 6), maneuvers: [start, arrival], ...legOverrides };
+  const leg = { shape: encodeShape(points), maneuvers: [start, arrival], ...legOverrides };
   return { trip: { legs: [leg], summary: { length: 0.319, time: 52.7 } } };
 }
 
@@ -113,7 +120,7 @@ describe('reply', () => {
 
   it.each([
     ['an empty shape', { shape: '' }],
-    ['a latitude out of range', { shape: encode([...points.slice(1), { lat: 95, lng: 76 }], 6) }],
+    ['a latitude out of range', { shape: encodeShape([...points.slice(1), { lat: 95, lng: 76 }]) }],
     ['no maneuvers', { maneuvers: [] }],
     ['no arrival', { maneuvers: [start] }],
     ['a turn beyond the shape', { maneuvers: [start, { type: 10, begin_shape_index: 9 }, arrival] }],

@@ -24,7 +24,7 @@ export function BrandHeader(): ReactElement {
         <Rect width="100%" height="100%" fill="url(#brand)" />
       </Svg>
       <Row style={[styles.brand, { marginTop: top }]}>
-        <Image source={logoImage} style={styles.logo} alt="" />
+        <Image source={logoImage} style={styles.logo} accessibilityLabel="" />
         <View style={styles.words}>
           <AppText variant="figure" style={styles.ink}>
             {common.appName}

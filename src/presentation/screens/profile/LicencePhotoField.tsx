@@ -44,7 +44,8 @@ export function LicencePhotoField({
       {photo ? (
         <Image
           source={{ uri: `data:image/jpeg;base64,${photo}` }}
-          alt={profile.licence}
+          accessible
+          accessibilityLabel={profile.licence}
           contentFit="contain"
           cachePolicy="none"
           style={styles.preview}
