@@ -94,6 +94,13 @@ test('a negative balance shows as commission due', async ({ app, driver, server 
   await expect(app.findValue('Commission due', '₹4.40')).toBeVisible();
 });
 
+test('a statement entry opens the trip that caused it', async ({ app, driver, server }) => {
+  await bookTestTrip(server, driver);
+  await app.tap('Wallet');
+  await app.tapRow('Commission on cash trip');
+  await expect(app.findValue('Fare', '₹44')).toBeVisible();
+});
+
 test('the payout account changes with a fresh code', async ({ app, driver }) => {
   await app.tap('Account');
   await app.tapRow('Payout account');

@@ -69,7 +69,9 @@ test('the voice announces the offer, the turn, the fare and the payment', async 
   await expect(() => decideTransfer(`charge-${ride.id}`, 'succeeded')).toPass();
   await app.findText('Payment received').waitFor();
 
-  const sentences = (await app.readOutputs('speech')).filter(sentence => !sentence.includes('You arrive'));
+  const sentences = (await app.readOutputs('speech')).filter(
+    sentence => !sentence.includes('You will arrive'),
+  );
   expect(sentences).toEqual([
     'New ride. 44 rupees. Pickup 400 metres away.',
     expect.stringMatching(/^In 1[012]0 metres: Turn left\.$/),

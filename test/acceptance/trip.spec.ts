@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tipahiya/domain/time';
 import { DEV_SECRETS } from '../../dev/secrets';
-import { decideTransfer, listDriverRecords, readBalance, sendRide } from '../support/backend';
+import { decideTransfer, listDriverRecords, readBalance, readRecord, sendRide } from '../support/backend';
 import { expect, test } from '../support/fixtures';
 import { listCollidingCodes, mistypeCode, offsetFromStand } from '../support/journeys';
 
@@ -109,6 +109,14 @@ test('a failed online payment is settled with "Collect cash instead"', async ({
 
   await expect.poll(ride.readTrip).toMatchObject({ paymentState: 'cash_collected' });
   expect(await readBalance(server, driver)).toBe(-440);
+});
+
+test('the driver can rate the rider', async ({ onlineApp: app, server }) => {
+  const ride = await sendRide(server);
+  await app.startRide(ride);
+  await app.driveAndEnd();
+  await app.page.getByRole('radio', { name: '4 out of 5' }).click();
+  await expect.poll(() => readRecord(server.db.riders, ride.rider.id)).toMatchObject({ rating: 4 });
 });
 
 test('"Rider did not pay" frees the driver and takes no commission', async ({

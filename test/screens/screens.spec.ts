@@ -8,6 +8,7 @@ import { expect, test as base } from '../support/fixtures';
 import { generatePhone } from '../support/identities';
 import { listCollidingCodes, mistypeCode, offsetFromStand, ROAD_TO_DROP } from '../support/journeys';
 import { captureScreen } from './captureScreen';
+import { findLayoutFaults, scaleText } from './layoutChecks';
 
 const test = base.extend({
   /** Waits for `visibleText`, then captures the screen. */
@@ -209,6 +210,13 @@ async function tourAccount({ app, driver, server, capture }) {
   await app.tap(deletion.payOutAndDelete('₹80'));
   await capture('deletion-confirm', deletion.confirmTitle);
 }
+
+test('the layout check notices text that does not fit', async ({ app }) => {
+  await app.open();
+  await app.findButton('Send code').waitFor();
+  await app.page.evaluate(scaleText, 4);
+  expect(await app.page.evaluate(findLayoutFaults)).toContain('"English" breaks across lines');
+});
 
 for (const language of LANGUAGES) {
   test.describe(`in ${language}, nothing overflows or fails axe`, () => {

@@ -57,7 +57,14 @@ export class DriverApp {
     await this.page.goto(`${APP_URL}/?phone`);
   }
 
+  /** The emulator keeps evaluating the listeners of a page that vanishes, which slows every later write. */
+  async closeListeners() {
+    await this.page.evaluate(() => window.simulator?.events.emit('shutdown'));
+    await this.page.waitForTimeout(50);
+  }
+
   async relaunch() {
+    await this.closeListeners();
     await this.page.reload();
   }
 

@@ -22,13 +22,15 @@ async function resetTown({ db }) {
 
 export const test = base.extend({
   language: ['en', { option: true }],
-  server: [async ({}, provide) => provide(createInProcessServer()), { scope: 'worker' }],
+  server: [createInProcessServer(), { scope: 'worker' }],
 
   app: async ({ page, server, language }, provide) => {
     await Promise.all([resetTown(server), clearRateLimits(server)]);
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
-    await provide(new DriverApp(page, language));
+    const app = new DriverApp(page, language);
+    await provide(app);
+    await app.closeListeners();
     expect(pageErrors).toEqual([]);
   },
 

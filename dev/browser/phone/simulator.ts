@@ -37,7 +37,7 @@ export interface Simulator {
     isDriving: boolean;
     isScreenAwake: boolean;
   }>;
-  events: EventEmitter<{ fixes: [Fix[]]; push: [] }>;
+  events: EventEmitter<{ fixes: [Fix[]]; push: []; shutdown: [] }>;
   recordOutput(kind: DeviceOutput['kind'], text: string): void;
   takeParkedFix(): Fix;
   /** Drives from the present position through `path`, `speedFactor` times faster than life. */

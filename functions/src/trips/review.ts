@@ -1,7 +1,7 @@
 import { clampCommandTime } from '@tipahiya/domain/applyCommand';
 import type { TripCommand } from '@tipahiya/domain/commands';
 import type { PaymentMethod, Trip } from '@tipahiya/domain/records';
-import { MINUTE_MS } from '@tipahiya/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@tipahiya/domain/time';
 import { cancelTrip, completeTrip, createDistanceFields } from '@tipahiya/domain/trip';
 import { completeMeasuredTrip, measureFixes } from '@tipahiya/domain/tripDistance';
 import { recordAudit } from '../audit';
@@ -9,7 +9,9 @@ import type { DataContext, OperatorContext } from '../context';
 import { requireRecord } from '../database';
 import { saveTripChange } from './saveTripChange';
 
+/** A current trip is stuck once it has been silent this long, or has lasted `MAX_TRIP_MS`. */
 const STUCK_AFTER_MS = 30 * MINUTE_MS;
+const MAX_TRIP_MS = 4 * HOUR_MS;
 
 export const REVIEW_KINDS = ['disputed', 'unpaid', 'stuck', 'reported', 'flagged'] as const;
 export type ReviewKind = (typeof REVIEW_KINDS)[number];
@@ -49,7 +51,7 @@ export async function listTripsToReview({
   ]);
   const stuckTrips = [...stuckLive.docs, ...stuckUnsettled.docs]
     .map(snapshot => snapshot.data())
-    .filter(trip => trip.updatedAt < stuckBefore.getTime());
+    .filter(trip => trip.updatedAt < stuckBefore.getTime() || trip.createdAt < clock.now() - MAX_TRIP_MS);
   const trips = [...[...marked.docs, ...unpaid.docs].map(snapshot => snapshot.data()), ...stuckTrips];
   return [...new Map(trips.map(trip => [trip.id, trip])).values()]
     .sort((a, b) => a.createdAt - b.createdAt)

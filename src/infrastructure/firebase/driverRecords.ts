@@ -48,6 +48,7 @@ export interface DriverRecords {
   fetchCosts(): Promise<RunningCosts['byDay']>;
   fetchOffers(): Promise<RideRequest[]>;
   fetchDailyTotals(period: Period): Promise<DailyTotals[]>;
+  fetchTrip(tripId: string): Promise<Trip>;
   fetchTrips(cursor: PageCursor): Promise<Trip[]>;
   fetchWalletEntries(cursor: PageCursor): Promise<WalletEntry[]>;
 }
@@ -114,6 +115,11 @@ export function createDriverRecords(
           where('day', '<=', lastDay),
         ),
       ),
+    async fetchTrip(tripId) {
+      const snapshot = await sendRequest(getDoc(doc(firestore, 'trips', tripId)));
+      // The rules refuse a trip that does not exist.
+      return decodeDocument('trips', snapshot.data()!);
+    },
     fetchTrips: cursor =>
       fetchPage(
         query(

@@ -27,6 +27,10 @@ function summarizeTrip(trip: Trip): TripSummary {
   return Object.fromEntries(SUMMARY_FIELDS.map(field => [field, trip[field]])) as TripSummary;
 }
 
+export async function fetchTripSummary(records: DriverRecords, tripId: string): Promise<TripSummary> {
+  return summarizeTrip(await records.fetchTrip(tripId));
+}
+
 export async function fetchTripSummaries(records: DriverRecords, cursor: PageCursor): Promise<TripSummary[]> {
   return (await records.fetchTrips(cursor)).map(summarizeTrip);
 }

@@ -38,6 +38,11 @@ export function createDeviceAccess({ location, alerts, systemApps }: AppPorts): 
     store,
     checkAccess,
     async openRemedy(obstacle) {
+      // A phone that took over during a trip has never been asked, and iOS lists no setting until it has.
+      if (obstacle === 'foreground_denied') {
+        await location.requestPermissions();
+        if ((await checkAccess()) !== obstacle) return;
+      }
       if (obstacle === 'gps_off') await location.requestGps();
       else if (obstacle === 'battery_restricted') await location.openBatterySettings();
       else await systemApps.openSettings();

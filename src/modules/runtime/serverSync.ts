@@ -14,12 +14,13 @@ export function startServerSync(core: DriverCore, offers: Offers): () => void {
 
   const stopListening = listenAsDriver(ports.firebase.firestore, driverId, {
     onDriver(driver) {
+      const wasErased = driver === null && profile.getState().driver !== null;
+      if (wasErased || driver?.deletionRequestedAt) return void session.endSession({ wasDeleted: true });
       profile.setState({
         isLoaded: true,
         driver,
         isSessionReplaced: driver !== null && driver.sessionId !== sessionId,
       });
-      if (driver?.deletionRequestedAt) void session.endSession({ wasDeleted: true });
     },
     onWallet(latest) {
       const previous = wallet.getState().wallet;

@@ -1,4 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { Dialog } from '../../shared/components/popup';
 import { useAction } from '../hooks/useAction';
 import { RefusalNotice } from './RefusalNotice';
@@ -18,7 +19,11 @@ export function ActionDialog({
   onConfirm,
   ...props
 }: ActionDialogProps): ReactElement {
-  const confirm = useAction(onConfirm);
+  const confirm = useAction(() => {
+    // On a small phone the keyboard would leave no room for a refusal.
+    Keyboard.dismiss();
+    return onConfirm();
+  });
   return (
     <Dialog
       {...props}

@@ -1,5 +1,5 @@
 import type { PaymentMethod } from '@tipahiya/domain/records';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../shared/components/card';
 import { describeRating } from '../../shared/i18n/format';
@@ -8,10 +8,9 @@ import { PAYMENT_ICONS } from './paymentAppearance';
 
 interface RideChipsProps {
   ride: { riderFirstInitial: string | null; riderRating: number | null; paymentMethod: PaymentMethod };
-  children?: ReactNode;
 }
 
-export function RideChips({ ride, children }: RideChipsProps): ReactElement {
+export function RideChips({ ride }: RideChipsProps): ReactElement {
   const text = useText();
   return (
     <View style={styles.chips}>
@@ -22,7 +21,6 @@ export function RideChips({ ride, children }: RideChipsProps): ReactElement {
         </>
       )}
       <Chip icon={PAYMENT_ICONS[ride.paymentMethod]} label={text.payment.methods[ride.paymentMethod]} />
-      {children}
     </View>
   );
 }

@@ -6,7 +6,8 @@ export type RouteParams = {
   Earnings: undefined;
   Wallet: undefined;
   History: undefined;
-  TripDetail: { trip: TripSummary };
+  /** `summary` is what the caller already knows, which shows at once and offline. */
+  TripDetail: { tripId: string; summary?: TripSummary };
   Account: undefined;
   EditVehicle: undefined;
   PayoutAccount: undefined;

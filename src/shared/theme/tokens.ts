@@ -73,6 +73,10 @@ export const RADIUS = { field: 10, card: 12, popup: 16, panel: 28, round: 999 };
 
 export const TARGET = { standard: 48, trip: 56 };
 
-export const SHADOW = { floating: '0 2px 6px rgba(0, 0, 0, 0.2)', raised: '0 3px 6px rgba(0, 0, 0, 0.28)' };
+export const SHADOW = {
+  floating: '0 2px 6px rgba(0, 0, 0, 0.2)',
+  panel: '0 -2px 10px rgba(0, 0, 0, 0.22)',
+  raised: '0 3px 6px rgba(0, 0, 0, 0.28)',
+};
 
 export const MOTION_MS = { press: 90, popup: 280 };

@@ -1,22 +1,25 @@
+import { useQuery } from '@tanstack/react-query';
 import { getSettledMethod } from '@tipahiya/domain/earnings';
 import { decodePolyline } from '@tipahiya/domain/geometry';
 import { getIndiaDay } from '@tipahiya/domain/periods';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { fetchTripSummary, type TripSummary } from '../../../modules/history/tripSummary';
 import { AmountRow, Card, MenuRow } from '../../../shared/components/card';
 import { Notice, Screen } from '../../../shared/components/layout';
 import { describeDay, formatClockTime } from '../../../shared/i18n/format';
 import { useText } from '../../../shared/i18n/TextContext';
 import { RADIUS } from '../../../shared/theme/tokens';
 import { FareBreakdown } from '../../components/FareBreakdown';
+import { LoadStatus } from '../../components/LoadStatus';
 import { Stop } from '../../components/Stop';
 import { ThemedMap } from '../../components/ThemedMap';
 import { useToday } from '../../hooks/useNow';
+import { useDriverServices } from '../../providers/services';
 import type { ScreenProps } from '../../routes/routeParams';
 import { describeTripStatus } from './tripStatus';
 
-export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
-  const { trip } = route.params;
+function TripReceipt({ trip }: { trip: TripSummary }): ReactElement {
   const text = useText();
   const { history } = text;
   const today = useToday();
@@ -31,7 +34,7 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
   ];
 
   return (
-    <Screen title={history.detailTitle} onBack={navigation.goBack}>
+    <>
       <View accessible role="img" aria-label={history.route} style={styles.snapshot}>
         <ThemedMap
           camera="snapshot"
@@ -61,10 +64,28 @@ export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'
             time !== null && <AmountRow key={label} label={label} value={formatClockTime(time, text)} />,
         )}
       </Card>
+    </>
+  );
+}
+
+export function TripDetailScreen({ navigation, route }: ScreenProps<'TripDetail'>): ReactElement {
+  const { tripId, summary } = route.params;
+  const { records } = useDriverServices();
+  const { history, safety } = useText();
+  const query = useQuery({
+    queryKey: ['trip', tripId],
+    queryFn: () => fetchTripSummary(records, tripId),
+    initialData: summary,
+    gcTime: 0,
+  });
+  return (
+    <Screen title={history.detailTitle} onBack={navigation.goBack}>
+      <LoadStatus query={query} />
+      {query.data && <TripReceipt trip={query.data} />}
       <MenuRow
         icon="flag"
-        title={text.safety.report}
-        onPress={() => navigation.navigate('ReportProblem', { tripId: trip.id })}
+        title={safety.report}
+        onPress={() => navigation.navigate('ReportProblem', { tripId })}
       />
     </Screen>
   );

@@ -46,7 +46,10 @@ export function TripHistoryScreen({ navigation }: ScreenProps<'History'>): React
         queryName="trips"
         fetchPage={cursor => fetchTripSummaries(records, cursor)}
         renderItem={trip => (
-          <TripRow trip={trip} onPress={() => navigation.navigate('TripDetail', { trip })} />
+          <TripRow
+            trip={trip}
+            onPress={() => navigation.navigate('TripDetail', { tripId: trip.id, summary: trip })}
+          />
         )}
         empty={<EmptyState icon="route" title={history.empty} />}
       />

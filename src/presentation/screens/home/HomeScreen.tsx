@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
   panel: {
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
-    boxShadow: SHADOW.floating,
+    boxShadow: SHADOW.panel,
   },
   destinations: { flexDirection: 'row', paddingHorizontal: SPACING.small },
   destination: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: SPACING.small },

@@ -13,6 +13,7 @@ import { DialogFrame } from '../../../shared/components/popup';
 import { AppText } from '../../../shared/components/text';
 import { formatDistance, formatKilometres } from '../../../shared/i18n/format';
 import { useText } from '../../../shared/i18n/TextContext';
+import { SPACING } from '../../../shared/theme/tokens';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { RideChips } from '../../components/RideChips';
 import { Stop } from '../../components/Stop';
@@ -63,9 +64,12 @@ export function IncomingRequest({ offer }: { offer: RideRequest }): ReactElement
       >
         <Row>
           <View style={layoutStyles.fill}>
-            <AppText role="heading" variant="label" color="secondary">
-              {text.offer.title}
-            </AppText>
+            <Row style={styles.heading}>
+              <AppText role="heading" variant="caption" color="secondary">
+                {text.offer.title}
+              </AppText>
+              <Chip icon="circle-check" tone="accent" label={text.offer.verified} />
+            </Row>
             <AppText variant="hero">{formatRupees(offer.estFarePaise)}</AppText>
           </View>
           <OfferCountdown expiresAt={offer.offerExpiresAt} />
@@ -78,14 +82,13 @@ export function IncomingRequest({ offer }: { offer: RideRequest }): ReactElement
         )}
         <Stop leg="pickup" caption={text.offer.pickupAway(pickupDistance)} address={offer.pickup.address} />
         <Stop leg="drop" caption={text.offer.dropAfter(tripDistance)} address={offer.drop.address} />
-        <RideChips ride={offer}>
-          <Chip icon="circle-check" tone="accent" label={text.offer.verified} />
-        </RideChips>
+        <RideChips ride={offer} />
       </DialogFrame>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  heading: { flexWrap: 'wrap', gap: SPACING.tight },
   accept: { flexGrow: 4, flexShrink: 1 },
 });

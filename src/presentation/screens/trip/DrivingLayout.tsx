@@ -41,7 +41,7 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
   const [isFollowing, setFollowing] = useState(true);
   const [mapHeight, setMapHeight] = useState(0);
   const [bannerHeight, setBannerHeight] = useState(0);
-  const [settledSheetTop, setSettledSheetTop] = useState(Infinity);
+  const [sheetHeight, setSheetHeight] = useState(0);
   const sheetTop = useSharedValue(0);
   const controlsStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: sheetTop.get() - CONTROLS_HEIGHT }],
@@ -61,7 +61,7 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
           pickup={leg === 'pickup' ? destination : null}
           drop={leg === 'drop' ? destination : null}
           line={progress ? { points: progress.remainingPath, isDashed: false } : directionLine}
-          insets={{ top: bannerHeight, bottom: Math.max(0, mapHeight - settledSheetTop) + CONTROLS_HEIGHT }}
+          insets={{ top: bannerHeight, bottom: sheetHeight }}
           onPan={() => setFollowing(false)}
         />
         <View
@@ -76,20 +76,21 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
         </View>
         <Animated.View style={[layoutStyles.row, styles.controls, controlsStyle]}>
           <SafetyButton isFloating />
-          <View style={styles.spacer} />
+
           <IconButton
             label={text.guidance.openMaps}
             icon="diamond-turn-right"
             isFloating
             onPress={openMaps.run}
           />
+          <View style={styles.spacer} />
           <MapControls isFollowing={isFollowing} onRecentre={() => setFollowing(true)} />
         </Animated.View>
         <TripSheet
           summary={summary}
           maxHeight={mapHeight - bannerHeight - CONTROLS_HEIGHT}
           topPosition={sheetTop}
-          onSettle={setSettledSheetTop}
+          onHeightChange={setSheetHeight}
         >
           {children}
         </TripSheet>
@@ -108,6 +109,7 @@ const styles = StyleSheet.create({
   controls: {
     position: 'absolute',
     top: 0,
+    gap: SPACING.small,
     left: SPACING.medium,
     right: SPACING.medium,
     pointerEvents: 'box-none',

@@ -41,7 +41,7 @@ export function RiderRating(): ReactElement | null {
             style={styles.star}
             onPress={() => rate.run(stars)}
           >
-            <Icon name="star" size={26} color={stars <= givenStars ? 'accent' : 'outline'} />
+            <Icon name="star" size={26} color="accent" isSolid={stars <= givenStars} />
           </Touchable>
         ))}
       </View>

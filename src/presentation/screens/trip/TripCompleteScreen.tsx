@@ -21,7 +21,7 @@ function PaymentStatus({ trip: { paymentMethod, paymentState } }: { trip: Trip }
   if (paymentState !== 'pending')
     return <Notice tone={PAYMENT_TONES[paymentState]} title={payment.states[paymentState]} />;
   if (paymentMethod === 'cash')
-    return <Notice tone="accent" icon="hand-holding-hand" title={payment.collectCash} />;
+    return <Notice tone="accent" icon="indian-rupee-sign" title={payment.collectCash} />;
   return <Notice icon="hourglass-half" title={isConnected ? payment.states.pending : payment.cannotCheck} />;
 }
 

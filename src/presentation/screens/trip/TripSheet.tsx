@@ -1,18 +1,19 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '../../../shared/theme/tokens';
 
 const HANDLE_HEIGHT = 18;
+const RAISED_INDEX = 1;
 
 interface TripSheetProps {
   /** Stays visible when the sheet is dragged down. */
   summary: ReactNode;
   maxHeight: number;
   topPosition: SharedValue<number>;
-  onSettle(topPosition: number): void;
+  onHeightChange(restingHeight: number): void;
   children: ReactNode;
 }
 
@@ -30,7 +31,7 @@ export function TripSheet({
   summary,
   maxHeight,
   topPosition,
-  onSettle,
+  onHeightChange,
   children,
 }: TripSheetProps): ReactElement {
   const { colors } = useTheme();
@@ -40,16 +41,19 @@ export function TripSheet({
     const lowered = HANDLE_HEIGHT + summaryHeight;
     return [lowered, Math.max(lowered + 1, Math.min(maxHeight, HANDLE_HEIGHT + contentHeight))];
   }, [summaryHeight, contentHeight, maxHeight]);
+  const [snapIndex, setSnapIndex] = useState(RAISED_INDEX);
+  const restingHeight = snapPoints[snapIndex];
+  useEffect(() => onHeightChange(restingHeight), [onHeightChange, restingHeight]);
 
   return (
     <BottomSheet
-      index={1}
+      index={RAISED_INDEX}
       snapPoints={snapPoints}
       enableDynamicSizing={false}
       enableOverDrag={false}
       animateOnMount={false}
       animatedPosition={topPosition}
-      onChange={(_index, position) => onSettle(position)}
+      onChange={index => setSnapIndex(Math.max(0, index))}
       // The library's defaults announce an English-labelled slider that hides the content from screen readers.
       accessible={false}
       accessibilityRole={null}
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
   sheet: {
     borderTopLeftRadius: RADIUS.panel,
     borderTopRightRadius: RADIUS.panel,
-    boxShadow: SHADOW.floating,
+    boxShadow: SHADOW.panel,
   },
   handle: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   grip: { width: 44, height: 5, borderRadius: RADIUS.round },

@@ -2,6 +2,7 @@ import { formatRupees } from '@tipahiya/domain/money';
 import type { WalletEntry } from '@tipahiya/domain/records';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Touchable } from '../../../shared/components/button';
 import { EmptyState, layoutStyles, Row, Screen } from '../../../shared/components/layout';
 import { AppText } from '../../../shared/components/text';
 import { formatClockTime } from '../../../shared/i18n/format';
@@ -23,7 +24,7 @@ function EntryRow({ entry }: { entry: WalletEntry }): ReactElement {
   const { type, tripId, note, state, amountPaise, createdAt } = entry;
   const isCredit = amountPaise > 0;
   return (
-    <Row accessible>
+    <Row accessible={tripId === null}>
       <View style={layoutStyles.fill}>
         <AppText variant="label">
           {type === 'adjustment' && tripId ? text.wallet.reversal : text.wallet.entryTypes[type]}
@@ -47,12 +48,23 @@ function EntryRow({ entry }: { entry: WalletEntry }): ReactElement {
 export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement {
   const { records } = useDriverServices();
   const { wallet } = useText();
+
+  function renderEntry(entry: WalletEntry): ReactElement {
+    const { tripId } = entry;
+    if (!tripId) return <EntryRow entry={entry} />;
+    return (
+      <Touchable onPress={() => navigation.navigate('TripDetail', { tripId })}>
+        <EntryRow entry={entry} />
+      </Touchable>
+    );
+  }
+
   return (
     <Screen title={wallet.title} onBack={navigation.goBack} hasOwnScroll>
       <DatedList
         queryName="walletEntries"
         fetchPage={records.fetchWalletEntries}
-        renderItem={entry => <EntryRow entry={entry} />}
+        renderItem={renderEntry}
         header={<BalanceCard />}
         empty={<EmptyState icon="wallet" title={wallet.empty} body={wallet.emptyBody} />}
       />

@@ -35,7 +35,7 @@ export function IconButton({
         { backgroundColor: isFloating ? colors.page : colors.band },
       ]}
     >
-      <Icon name={icon} color={color} />
+      <Icon name={icon} color={isDisabled ? 'outline' : color} />
     </Touchable>
   );
 }

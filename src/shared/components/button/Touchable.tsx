@@ -12,12 +12,12 @@ export function Touchable({ style, role = 'button', ...props }: TouchableProps):
     <Pressable
       {...props}
       role={role}
-      style={({ pressed }) => [styles.target, style, (pressed || props.disabled) && styles.dimmed]}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );
 }
 
 const styles = StyleSheet.create({
   target: { minWidth: TARGET.standard, minHeight: TARGET.standard },
-  dimmed: { opacity: 0.5 },
+  pressed: { opacity: 0.5 },
 });

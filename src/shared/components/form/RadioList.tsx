@@ -4,7 +4,7 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Touchable } from '../button';
 import { layoutStyles } from '../layout';
-import { AppText } from '../text';
+import { AppText, Icon } from '../text';
 import type { ChoiceProps } from './Segments';
 
 interface RadioListProps<Value extends string> extends ChoiceProps<Value> {
@@ -31,18 +31,25 @@ export function RadioList<Value extends string>(props: RadioListProps<Value>): R
               layoutStyles.row,
               styles.option,
               { backgroundColor: isSelected ? colors.accentSoft : colors.band },
+              disabledReason !== null && styles.disabled,
             ]}
           >
-            <View
-              style={[
-                styles.dot,
-                { borderColor: isSelected ? colors.accent : colors.outline },
-                isSelected && styles.selectedDot,
-              ]}
-            />
+            {disabledReason !== null ? (
+              <Icon name="clock" size={22} color="secondary" />
+            ) : (
+              <View
+                style={[
+                  styles.dot,
+                  { borderColor: isSelected ? colors.accent : colors.outline },
+                  isSelected && styles.selectedDot,
+                ]}
+              />
+            )}
             <View style={layoutStyles.fill}>
-              <AppText variant="label">{getLabel(option)}</AppText>
-              {disabledReason !== null && <AppText>{disabledReason}</AppText>}
+              <AppText variant="label" color={disabledReason === null ? 'text' : 'secondary'}>
+                {getLabel(option)}
+              </AppText>
+              {disabledReason !== null && <AppText color="secondary">{disabledReason}</AppText>}
             </View>
           </Touchable>
         );
@@ -54,6 +61,7 @@ export function RadioList<Value extends string>(props: RadioListProps<Value>): R
 const styles = StyleSheet.create({
   list: { gap: SPACING.small },
   option: { paddingHorizontal: SPACING.medium, paddingVertical: SPACING.small, borderRadius: RADIUS.card },
+  disabled: { backgroundColor: 'transparent' },
   dot: { width: 22, height: 22, borderWidth: 2, borderRadius: RADIUS.round },
   selectedDot: { borderWidth: 7 },
 });

@@ -9,11 +9,14 @@ interface IconProps {
   name: string;
   size?: number;
   color?: ColorName;
+  isSolid?: boolean;
   style?: TextStyle;
 }
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text', isSolid = true, style }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <FontAwesome6 name={name} size={size} color={colors[color]} style={style} solid aria-hidden />;
+  return (
+    <FontAwesome6 name={name} size={size} color={colors[color]} style={style} solid={isSolid} aria-hidden />
+  );
 }

@@ -45,7 +45,7 @@ export const rideText = {
     warning: (left: string): string => `Battery may not last: ${left} left`,
   },
   offer: {
-    title: 'New ride request',
+    title: 'New ride',
     verified: 'Verified',
     secondsLeft: (seconds: number): string => `${seconds} seconds left`,
     pickupAway: (distance: string): string => `Pickup · ${distance} away`,
@@ -62,7 +62,7 @@ export const rideText = {
       right: 'Turn right',
       u_turn: 'Make a U-turn',
       roundabout: 'Enter the roundabout',
-      arrive: 'You arrive',
+      arrive: 'You will arrive',
     },
     roundaboutExit: (exitNumber: number): string => `Roundabout: take exit ${exitNumber}`,
     directionOnly: 'Direction only, not a road route',
