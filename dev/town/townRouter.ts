@@ -35,14 +35,17 @@ function createStreetGraph(): StreetGraph {
   return graph;
 }
 
-/** Adds a node where the nearest street passes `point`, linked to the junctions on either side. */
-function addEndpoint(graph: StreetGraph, id: string, point: Point): void {
+const graph = createStreetGraph();
+
+/** Puts the node `id` where the nearest street passes `point`, linked to the junctions on either side. */
+function placeEndpoint(id: string, point: Point): void {
   const { east, north } = measureOffset(locateJunction(0, 0), point);
   const [column, row] = [east, north].map(meters => Math.min(LAST_INDEX, Math.max(0, meters / BLOCK_METERS)));
   if (measureDistance(point, locateJunction(column, row)) > BLOCK_METERS)
     throw new Error(`The ${id} is outside the dev town.`);
   const [nearestColumn, nearestRow] = [Math.round(column), Math.round(row)];
   const isOnColumn = Math.abs(column - nearestColumn) < Math.abs(row - nearestRow);
+  graph.removeNode(id);
   graph.addNode(id, isOnColumn ? locateJunction(nearestColumn, row) : locateJunction(column, nearestRow));
   for (const round of [Math.floor, Math.ceil]) {
     if (isOnColumn)
@@ -52,9 +55,8 @@ function addEndpoint(graph: StreetGraph, id: string, point: Point): void {
 }
 
 function findTownRoute(origin: Point, destination: Point): Route {
-  const graph = createStreetGraph();
-  addEndpoint(graph, 'origin', origin);
-  addEndpoint(graph, 'destination', destination);
+  placeEndpoint('origin', origin);
+  placeEndpoint('destination', destination);
   const finder = aStar(graph, {
     distance: (from, to, link) => measureDistance(from.data, to.data) * link.data.costFactor,
   });

@@ -21,6 +21,7 @@ export interface RateLimit {
 export interface Rider extends Rated {
   blocked: boolean;
   lastRideId: string | null;
+  hasLiveRide: boolean;
 }
 
 export interface LicencePhoto {

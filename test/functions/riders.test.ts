@@ -45,6 +45,32 @@ describe('verification', () => {
     expect(outcomes.sort()).toEqual(['ok', 'ride_in_progress', 'ride_in_progress']);
   });
 
+  test.each([
+    ['completed', () => completeRide(server)],
+    [
+      'cancelled',
+      async () => {
+        const request = await requestRide(server);
+        await server.callAs(request.rider, 'cancelRide', request);
+        return request;
+      },
+    ],
+    [
+      'expired',
+      async () => {
+        const request = await requestRide(server);
+        for (let round = 0; round < 3; round++) {
+          server.clock.advance(20_000);
+          await server.functions.sweepPendingWork.run();
+        }
+        return request;
+      },
+    ],
+  ])('accepts a rider whose last ride was %s', async (_name, finishRide) => {
+    const { rider } = await finishRide();
+    await expect(server.callAs(rider, 'requestRide', createRideInput())).resolves.toBeUndefined();
+  });
+
   test('treats a repeated request id as the same request', async () => {
     const { rider, requestId } = await requestRide(server);
     await server.callAs(rider, 'requestRide', createRideInput({ requestId }));

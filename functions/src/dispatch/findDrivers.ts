@@ -8,9 +8,10 @@ const DRIVERS_PER_OFFER = 3;
 /** A crowded area is searched only while it could hold a driver this much nearer than those found. */
 const TOLERANCE_METERS = 100;
 
+const WHOLE_AREA_CELL_BITS = 26;
 /** Each ring's cells fit in one query. */
 const RINGS = [
-  { radiusMeters: 150, cellBits: 36 },
+  { radiusMeters: 150, cellBits: 34 },
   { radiusMeters: 600, cellBits: 32 },
   { radiusMeters: OFFER_RADIUS_METERS, cellBits: 28 },
 ];
@@ -20,6 +21,11 @@ interface Search {
   pickup: Point;
   excludedIds: string[];
   distanceByDriverId: Map<string, number>;
+}
+
+interface Ranking {
+  driverIds: string[];
+  hasThreeIdle: boolean;
 }
 
 function addCandidates(search: Search, { presences }: PresenceSample): void {
@@ -45,7 +51,7 @@ function pruneCells(search: Search, cells: Cell[], radiusMeters: number): Cell[]
 }
 
 /** Branch and bound: sample the cells, split the occupied ones, and drop those too far to matter. */
-async function searchCrowdedRing(search: Search, ringCells: Cell[], radiusMeters: number): Promise<void> {
+async function searchRing(search: Search, ringCells: Cell[], radiusMeters: number): Promise<void> {
   let cells = ringCells;
   while (cells.length > 0) {
     const queried = cells.slice(0, MAX_FILTER_VALUES);
@@ -74,6 +80,17 @@ async function findOfferHolders({ db, clock }: DataContext, driverIds: string[])
     .flatMap(request => request.offeredTo);
 }
 
+async function rankCandidates(search: Search, radiusMeters: number): Promise<Ranking> {
+  const nearestIds = listCandidates(search, radiusMeters).map(([driverId]) => driverId);
+  if (nearestIds.length < DRIVERS_PER_OFFER) return { driverIds: nearestIds, hasThreeIdle: false };
+  const holderIds = await findOfferHolders(search.context, nearestIds);
+  const idleIds = nearestIds.filter(driverId => !holderIds.includes(driverId));
+  return {
+    driverIds: [...new Set([...idleIds, ...nearestIds])].slice(0, DRIVERS_PER_OFFER),
+    hasThreeIdle: idleIds.length >= DRIVERS_PER_OFFER,
+  };
+}
+
 /** Returns the nearest three available drivers within 3 km, preferring those who hold no other offer. */
 export async function findDrivers(
   context: DataContext,
@@ -81,20 +98,23 @@ export async function findDrivers(
   excludedIds: string[],
 ): Promise<string[]> {
   const search: Search = { context, pickup, excludedIds, distanceByDriverId: new Map() };
-  let rankedIds: string[] = [];
 
-  for (const { radiusMeters, cellBits } of RINGS) {
-    const cells = coverCircle(pickup, radiusMeters, cellBits);
-    const sample = await readPresenceSample(context, cells, null);
-    if (sample.isComplete) addCandidates(search, sample);
-    else await searchCrowdedRing(search, cells, radiusMeters);
-
-    const nearestIds = listCandidates(search, radiusMeters).map(([driverId]) => driverId);
-    const holderIds =
-      nearestIds.length >= DRIVERS_PER_OFFER ? await findOfferHolders(context, nearestIds) : [];
-    const idleIds = nearestIds.filter(driverId => !holderIds.includes(driverId));
-    rankedIds = [...new Set([...idleIds, ...nearestIds])];
-    if (idleIds.length >= DRIVERS_PER_OFFER) break;
+  // Where drivers are few, one query returns them all and saves a round trip for each ring.
+  const wholeArea = await readPresenceSample(
+    context,
+    coverCircle(pickup, OFFER_RADIUS_METERS, WHOLE_AREA_CELL_BITS),
+    null,
+  );
+  if (wholeArea.isComplete) {
+    addCandidates(search, wholeArea);
+    return (await rankCandidates(search, OFFER_RADIUS_METERS)).driverIds;
   }
-  return rankedIds.slice(0, DRIVERS_PER_OFFER);
+
+  let ranking: Ranking = { driverIds: [], hasThreeIdle: false };
+  for (const { radiusMeters, cellBits } of RINGS) {
+    await searchRing(search, coverCircle(pickup, radiusMeters, cellBits), radiusMeters);
+    ranking = await rankCandidates(search, radiusMeters);
+    if (ranking.hasThreeIdle) break;
+  }
+  return ranking.driverIds;
 }

@@ -5,6 +5,7 @@ import * as logger from 'firebase-functions/logger';
 import type { DriverCaller } from '../callers';
 import type { ServerContext } from '../context';
 import { requireRecord } from '../database';
+import { releaseRider } from '../rider/riders';
 import { findDrivers } from './findDrivers';
 
 const MAX_ROUNDS = 3;
@@ -50,6 +51,7 @@ export async function advanceOfferRound(context: ServerContext, requestId: strin
     if (isLastRound) {
       transaction.update(requestRef, { state: 'expired', offeredTo: [] });
       transaction.update(db.rideViews.doc(requestId), { state: 'expired' });
+      releaseRider(context, transaction, latest.riderId);
       return null;
     }
     const next = { ...latest, ...createNextRound(latest, driverIds, clock.now()) };

@@ -5,6 +5,7 @@ import type { RiderCaller } from '../callers';
 import type { DataContext } from '../context';
 import { requireRecord } from '../database';
 import { saveTripChange } from '../trips/saveTripChange';
+import { releaseRider } from './riders';
 
 export async function cancelRide(
   context: DataContext,
@@ -22,6 +23,7 @@ export async function cancelRide(
         state: 'cancelled',
         cancelReason: 'rider_cancelled',
       });
+      releaseRider(context, transaction, riderId);
     } else if (request.state === 'accepted') {
       const trip = requireRecord(await transaction.get(db.trips.doc(requestId)));
       if (!isBeforeStart(trip)) throw new Refusal('wrong_state');

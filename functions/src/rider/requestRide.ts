@@ -4,7 +4,6 @@ import { calculateFare } from '@tipahiya/domain/fare';
 import { estimateRoadDistance, measureDistance, type Point } from '@tipahiya/domain/geometry';
 import type { RideRequest, RideView } from '@tipahiya/domain/records';
 import { Refusal } from '@tipahiya/domain/refusal';
-import { isTripLive } from '@tipahiya/domain/trip';
 import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { RiderCaller } from '../callers';
 import type { DataContext, ServerContext } from '../context';
@@ -30,22 +29,6 @@ function verifyJourney(pickup: Point, drop: Point): void {
   if (distanceMeters < MIN_RIDE_METERS || distanceMeters > MAX_RIDE_METERS) {
     throw new Refusal('invalid_ride_length');
   }
-}
-
-async function verifyRider(
-  { db }: DataContext,
-  riderId: string,
-  requestId: string,
-): Promise<DocumentSnapshot<Rider>> {
-  const snapshot = await db.riders.doc(riderId).get();
-  const { blocked, lastRideId } = snapshot.data() ?? NEW_RIDER;
-  if (blocked) throw new Refusal('rider_blocked');
-  if (lastRideId && lastRideId !== requestId) {
-    const lastRide = (await db.rideViews.doc(lastRideId).get()).data();
-    if (lastRide && (lastRide.state === 'searching' || isTripLive(lastRide)))
-      throw new Refusal('ride_in_progress');
-  }
-  return snapshot;
 }
 
 export function createRideView({
@@ -84,8 +67,9 @@ async function saveRequest(
   const batch = firestore.batch();
   batch.create(db.rideRequests.doc(request.id), request);
   batch.create(db.rideViews.doc(request.id), createRideView(request));
-  if (updateTime) batch.update(riderRef, { lastRideId: request.id }, { lastUpdateTime: updateTime });
-  else batch.create(riderRef, { ...NEW_RIDER, lastRideId: request.id });
+  const riderChange = { lastRideId: request.id, hasLiveRide: true };
+  if (updateTime) batch.update(riderRef, riderChange, { lastUpdateTime: updateTime });
+  else batch.create(riderRef, { ...NEW_RIDER, ...riderChange });
   await batch.commit().catch(error => {
     const isConflict = [GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION].includes(error.code);
     throw isConflict ? new Refusal('ride_in_progress') : error;
@@ -102,12 +86,14 @@ export async function requestRide(
 
   // The first round is dispatched here, in parallel with verification, so one write makes the offer.
   const [riderSnapshot, route, driverIds] = await Promise.all([
-    verifyRider(context, riderId, requestId),
+    context.db.riders.doc(riderId).get(),
     findRouteWithin(context.router.findRoute(pickup, drop, null), ESTIMATE_TIMEOUT_MS),
     findDrivers(context, pickup, [riderId]),
   ]);
   const rider = riderSnapshot.data() ?? NEW_RIDER;
   if (rider.lastRideId === requestId) return;
+  if (rider.blocked) throw new Refusal('rider_blocked');
+  if (rider.hasLiveRide) throw new Refusal('ride_in_progress');
 
   const now = context.clock.now();
   const estimatedMeters = Math.round(route?.distanceMeters ?? estimateRoadDistance(pickup, drop));

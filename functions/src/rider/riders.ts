@@ -1,8 +1,20 @@
+import type { Transaction } from 'firebase-admin/firestore';
 import { recordAudit } from '../audit';
-import type { OperatorContext } from '../context';
+import type { DataContext, OperatorContext } from '../context';
 import type { Rider } from '../database';
 
-export const NEW_RIDER: Rider = { rating: 0, ratingCount: 0, blocked: false, lastRideId: null };
+export const NEW_RIDER: Rider = {
+  rating: 0,
+  ratingCount: 0,
+  blocked: false,
+  lastRideId: null,
+  hasLiveRide: false,
+};
+
+/** Lets the rider request again. It merges, because the record is gone if its owner has been erased. */
+export function releaseRider({ db }: DataContext, transaction: Transaction, riderId: string): void {
+  transaction.set(db.riders.doc(riderId), { hasLiveRide: false }, { merge: true });
+}
 
 export async function setRiderBlocked(
   context: OperatorContext,

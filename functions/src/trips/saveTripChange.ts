@@ -5,6 +5,7 @@ import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { DriverCaller } from '../callers';
 import type { DataContext } from '../context';
 import { requireRecord } from '../database';
+import { releaseRider } from '../rider/riders';
 import { settleTripChange } from '../wallet/tripSettlement';
 
 export function requireOwnTrip(snapshot: DocumentSnapshot<Trip>, { driverId }: DriverCaller): Trip {
@@ -27,7 +28,7 @@ function describeForRider(trip: Trip): Partial<RideView> {
 }
 
 /**
- * The one way to change a trip: it also updates the ledger, totals, the rider's view and the driver's
+ * The one way to change a trip: it also updates the ledger, totals, the rider's view and both parties'
  * availability. It reads before it writes, so call it ahead of any other write in `transaction`.
  */
 export async function saveTripChange(
@@ -40,6 +41,8 @@ export async function saveTripChange(
   const after = { ...changed, revision: before.revision + 1, updatedAt: clock.now() };
   const releasesDriver = isTripCurrent(before) && !isTripCurrent(after);
   const driver = releasesDriver ? requireRecord(await transaction.get(db.drivers.doc(after.driverId))) : null;
+  const releasesRider = isTripLive(before) && !isTripLive(after);
+  const ride = releasesRider ? requireRecord(await transaction.get(db.rideViews.doc(after.id))) : null;
 
   await settleTripChange(context, transaction, before, after);
   transaction.set(db.trips.doc(after.id), after);
@@ -47,6 +50,7 @@ export async function saveTripChange(
   if (after.state === 'cancelled' && before.state !== 'cancelled') {
     transaction.update(db.rideRequests.doc(after.requestId), { state: 'cancelled' });
   }
+  if (ride) releaseRider(context, transaction, ride.riderId);
   if (driver) {
     const release =
       driver.status === 'approved' ? { activeTripId: null } : { activeTripId: null, online: false };
