@@ -42,6 +42,10 @@ export function measureDistance(from: Point, to: Point): number {
   return Math.sqrt(east * east + north * north);
 }
 
+export function measurePolyline(points: Point[]): number {
+  return points.slice(1).reduce((meters, point, index) => meters + measureDistance(points[index], point), 0);
+}
+
 /** For when no route is known. */
 export function estimateRoadDistance(from: Point, to: Point): number {
   return measureDistance(from, to) * DETOUR_FACTOR;

@@ -1,6 +1,6 @@
 import type { Fix } from './fix';
-import { measureDistance, type Point } from './geometry';
-import { measurePolyline, measureResidual, measureSegment, type Segment } from './odometerSegment';
+import { measureDistance, measurePolyline, type Point } from './geometry';
+import { measureResidual, measureSegment, type Segment } from './odometerSegment';
 
 /** The fields of a fix that the odometer stores. */
 export type Sample = Pick<Fix, 'lat' | 'lng' | 'time' | 'accuracy' | 'speed'>;

@@ -1,4 +1,4 @@
-import { measureDistance, measureOffset, type Point } from './geometry';
+import { measureDistance, measureOffset, measurePolyline, type Point } from './geometry';
 
 /** A part of the ride that is short enough to contain at most one corner. */
 export interface Segment {
@@ -40,10 +40,6 @@ function findFarthestWaypoint(segment: Segment): { point: Point; deviationMeters
     if (deviationMeters > farthest.deviationMeters) farthest = { point, deviationMeters };
   }
   return farthest;
-}
-
-export function measurePolyline(points: Point[]): number {
-  return points.slice(1).reduce((meters, point, index) => meters + measureDistance(points[index], point), 0);
 }
 
 /** Returns the largest deviation that one corner does not explain, as a measure of position noise. */

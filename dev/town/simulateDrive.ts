@@ -5,10 +5,6 @@ export const DRIVING_METERS_PER_SECOND = 6;
 export const FIX_INTERVAL_MS = 2000;
 const STEP_METERS = (DRIVING_METERS_PER_SECOND * FIX_INTERVAL_MS) / 1000;
 
-export function measurePath(points: Point[]): number {
-  return points.slice(1).reduce((meters, point, index) => meters + measureDistance(points[index], point), 0);
-}
-
 export function createParkedFix({ lat, lng }: Point, time: number): Fix {
   return { lat, lng, time, accuracy: 5, speed: 0, heading: null, mocked: false };
 }

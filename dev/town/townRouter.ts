@@ -3,13 +3,14 @@ import {
   measureBearing,
   measureDistance,
   measureOffset,
+  measurePolyline,
   type Point,
 } from '@tipahiya/domain/geometry';
 import type { Route, Turn } from '@tipahiya/domain/route';
 import type { Router } from '@tipahiya/functions/ports';
 import createGraph, { type Graph } from 'ngraph.graph';
 import { aStar } from 'ngraph.path';
-import { DRIVING_METERS_PER_SECOND, measurePath } from './simulateDrive';
+import { DRIVING_METERS_PER_SECOND } from './simulateDrive';
 import { BLOCK_METERS, COLUMN_STREETS, locateJunction, ROW_STREETS } from './town';
 
 const LAST_INDEX = COLUMN_STREETS.length - 1;
@@ -78,7 +79,7 @@ function findTownRoute(origin: Point, destination: Point): Route {
   });
   turns.push({ maneuver: 'arrive', pointIndex: points.length - 1, street: '', exitNumber: null });
 
-  const distanceMeters = Math.round(measurePath(points));
+  const distanceMeters = Math.round(measurePolyline(points));
   return {
     polyline: encodePolyline(points),
     distanceMeters,

@@ -51,6 +51,11 @@ test('--help lists the commands', async () => {
   });
 });
 
+test('check-settings names what is missing', async () => {
+  const result = await runOperator('check-settings', 'functions/settings.example.json');
+  expect(result).toMatchObject({ exitCode: 1, text: expect.stringContaining('hashSecret is missing') });
+});
+
 describe('drivers', () => {
   test('pending lists them, warning of an unusual registration', async () => {
     const { id } = await createTestDriver(server, { isApproved: false, vehicleReg: 'NN77' });

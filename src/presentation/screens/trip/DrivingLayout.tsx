@@ -30,7 +30,7 @@ interface DrivingLayoutProps {
 }
 
 export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps): ReactElement {
-  const { access, guidance, position, ports } = useDriverServices();
+  const { access, guidance, position, ports, shift } = useDriverServices();
   const text = useText();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
@@ -38,6 +38,7 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
   const progress = useStore(guidance.store, state => state.progress);
   const vehicle = useStore(position.store, state => state.vehicle);
   const hasAccessProblem = useStore(access.store, state => state.problem !== null);
+  const hasRecentFix = useStore(shift.store, state => state.status !== 'locating');
   const [isFollowing, setFollowing] = useState(true);
   const [mapHeight, setMapHeight] = useState(0);
   const [bannerHeight, setBannerHeight] = useState(0);
@@ -71,7 +72,7 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
           {hasAccessProblem ? (
             <AccessNotice title={text.access.neededOnTrip} />
           ) : (
-            <TurnBanner progress={progress} />
+            <TurnBanner progress={progress} hasRecentFix={hasRecentFix} />
           )}
         </View>
         <Animated.View style={[layoutStyles.row, styles.controls, controlsStyle]}>

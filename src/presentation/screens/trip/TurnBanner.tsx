@@ -22,9 +22,15 @@ const ARROW_PATHS: Record<Maneuver, string> = {
   arrive: 'M6 21V4h13l-3 4.5 3 4.5H6',
 };
 
-export function TurnBanner({ progress }: { progress: RouteProgress | null }): ReactElement | null {
+interface TurnBannerProps {
+  progress: RouteProgress | null;
+  hasRecentFix: boolean;
+}
+
+export function TurnBanner({ progress, hasRecentFix }: TurnBannerProps): ReactElement | null {
   const text = useText();
   const { colors } = useTheme();
+  if (!hasRecentFix) return <Notice icon="satellite-dish" title={text.home.statuses.locating.title} />;
   if (!progress) return <Notice icon="compass" title={text.guidance.directionOnly} />;
   if (progress.isOffRoute) return <Notice icon="route" title={text.guidance.offRoute} />;
   const turn = progress.nextTurn;

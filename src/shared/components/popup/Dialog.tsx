@@ -1,5 +1,6 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useText } from '../../i18n/TextContext';
 import { Button, type ButtonProps } from '../button';
 import { IconBadge, layoutStyles, type Tone } from '../layout';
@@ -36,28 +37,31 @@ export function Dialog(props: DialogProps): ReactElement {
       aria-label={title}
       onRequestClose={onDismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
-        <DialogFrame
-          footer={
-            <>
-              {notice}
-              {action && <Button {...action} />}
-              <Button
-                label={dismissLabel ?? common.close}
-                kind={action ? 'plain' : 'tonal'}
-                onPress={onDismiss}
-              />
-            </>
-          }
-        >
-          {icon !== undefined && <IconBadge icon={icon} size={64} tone={tone} />}
-          <AppText role="heading" variant="title" isCentered>
-            {title}
-          </AppText>
-          {body !== undefined && <AppText isCentered>{body}</AppText>}
-          {children}
-        </DialogFrame>
-      </KeyboardAvoidingView>
+      {/* A modal is a window of its own, with its own safe area. */}
+      <SafeAreaProvider>
+        <KeyboardAvoidingView behavior="padding" style={layoutStyles.fill}>
+          <DialogFrame
+            footer={
+              <>
+                {notice}
+                {action && <Button {...action} />}
+                <Button
+                  label={dismissLabel ?? common.close}
+                  kind={action ? 'plain' : 'tonal'}
+                  onPress={onDismiss}
+                />
+              </>
+            }
+          >
+            {icon !== undefined && <IconBadge icon={icon} size={64} tone={tone} />}
+            <AppText role="heading" variant="title" isCentered>
+              {title}
+            </AppText>
+            {body !== undefined && <AppText isCentered>{body}</AppText>}
+            {children}
+          </DialogFrame>
+        </KeyboardAvoidingView>
+      </SafeAreaProvider>
     </Modal>
   );
 }
