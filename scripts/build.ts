@@ -19,7 +19,7 @@ assertNoDevCode(
 );
 
 if (!process.argv.includes('--functions-only')) {
-  for (const { bundle } of Object.values(await exportApp(['android', 'ios'], 'dist'))) {
+  for (const { bundle } of Object.values(await exportApp('dist', ['--source-maps']))) {
     assertNoDevCode(`dist/${bundle}`, JSON.parse(await readFile(`dist/${bundle}.map`, 'utf8')).sources);
   }
 }

@@ -8,7 +8,7 @@ let driver;
 test.beforeEach(async ({ server }) => {
   driver = await createTestDriver(server);
 });
-// The emulator scans a whole collection for every query, so these trips would slow the other tests.
+// Left in the emulator, these trips would slow the tests that follow.
 test.afterEach(({ server }) =>
   rewriteAll(server.db.trips.where('driverId', '==', driver.id), (batch, ref) => batch.delete(ref)),
 );

@@ -1,7 +1,8 @@
 import type { PaymentMethod, PaymentState } from '@tipahiya/domain/records';
 import type { Tone } from '../../shared/components/layout';
+import type { IconName } from '../../shared/components/text';
 
-export const PAYMENT_ICONS: Record<PaymentMethod, string> = {
+export const PAYMENT_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'money-bill-wave',
   online: 'mobile-screen',
 };

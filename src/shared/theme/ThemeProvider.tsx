@@ -1,6 +1,8 @@
-import { dark, light, mapping } from '@eva-design/eva';
+import dark from '@eva-design/eva/themes/dark.json';
+import light from '@eva-design/eva/themes/light.json';
 import { ApplicationProvider } from '@ui-kitten/components';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
+import { EVA_MAPPING } from './evaMapping';
 import { PALETTES, type Colors } from './tokens';
 
 export interface Theme {
@@ -11,12 +13,6 @@ export interface Theme {
 const THEMES = {
   light: { isDark: false, colors: PALETTES.light },
   dark: { isDark: true, colors: PALETTES.dark },
-};
-
-/** UI Kitten compiles its whole mapping at launch, so it is given only the components in use. */
-const EVA_MAPPING = {
-  ...mapping,
-  components: { Text: mapping.components.Text, Layout: mapping.components.Layout },
 };
 
 function createEvaTheme({ isDark, colors }: Theme): Record<string, string> {

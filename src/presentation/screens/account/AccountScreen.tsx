@@ -9,7 +9,7 @@ import { THEME_CHOICES } from '../../../modules/preferences/preferences';
 import { Card, Chip, MenuRow } from '../../../shared/components/card';
 import { Segments } from '../../../shared/components/form';
 import { Row, Screen, type Tone } from '../../../shared/components/layout';
-import { AppText } from '../../../shared/components/text';
+import { AppText, type IconName } from '../../../shared/components/text';
 import { describeRating } from '../../../shared/i18n/format';
 import { useText } from '../../../shared/i18n/TextContext';
 import { SPACING } from '../../../shared/theme/tokens';
@@ -20,7 +20,7 @@ import type { ScreenProps } from '../../routes/routeParams';
 import { NameDialog } from './NameDialog';
 import { SignOutRow } from './SignOutRow';
 
-const STATUS_APPEARANCES: Record<Driver['status'], { icon: string; tone: Tone }> = {
+const STATUS_APPEARANCES: Record<Driver['status'], { icon: IconName; tone: Tone }> = {
   pending_review: { icon: 'hourglass-half', tone: 'warning' },
   approved: { icon: 'circle-check', tone: 'accent' },
   suspended: { icon: 'ban', tone: 'danger' },

@@ -1,12 +1,11 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { nameSchema } from '@tipahiya/domain/input';
+import * as v from '@tipahiya/domain/validation';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { TextField } from '../../../shared/components/form';
 import { useText } from '../../../shared/i18n/TextContext';
 import { ActionDialog } from '../../components/ActionDialog';
 import { useDriver } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 
 const formSchema = v.object({ name: nameSchema });
@@ -14,10 +13,7 @@ const formSchema = v.object({ name: nameSchema });
 export function NameDialog({ onClose }: { onClose(): void }): ReactElement {
   const { records } = useDriverServices();
   const { account, profile, common } = useText();
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { name: useDriver().name },
-  });
+  const { control, handleSubmit } = useSchemaForm(formSchema, { name: useDriver().name });
   return (
     <ActionDialog
       title={account.name}

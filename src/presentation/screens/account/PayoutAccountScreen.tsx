@@ -1,9 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { CodeDelivery } from '@tipahiya/domain/api';
 import { formatPhone, phoneSchema } from '@tipahiya/domain/input';
+import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { Card } from '../../../shared/components/card';
 import { TextField } from '../../../shared/components/form';
@@ -14,6 +12,7 @@ import { RefusalNotice } from '../../components/RefusalNotice';
 import { acceptRecentCode, SmsCodeForm } from '../../components/SmsCodeForm';
 import { useAction } from '../../hooks/useAction';
 import { useDriver } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 import type { ScreenProps } from '../../routes/routeParams';
 
@@ -24,10 +23,7 @@ export function PayoutAccountScreen({ navigation }: ScreenProps<'PayoutAccount'>
   const { account, signIn } = useText();
   const driver = useDriver();
   const [sent, setSent] = useState<{ payoutWallet: string; delivery: CodeDelivery } | null>(null);
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { payoutWallet: '' },
-  });
+  const { control, handleSubmit } = useSchemaForm(formSchema, { payoutWallet: '' });
 
   const sendCode = (): Promise<CodeDelivery> => callFunction('sendPayoutCode', { language: getLanguage() });
   const submitNumber = useAction<[]>(

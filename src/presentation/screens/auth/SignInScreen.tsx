@@ -1,12 +1,10 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { CodeDelivery } from '@tipahiya/domain/api';
 import { phoneSchema } from '@tipahiya/domain/input';
+import * as v from '@tipahiya/domain/validation';
 import { Layout } from '@ui-kitten/components';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { Button } from '../../../shared/components/button';
 import { TextField } from '../../../shared/components/form';
@@ -18,6 +16,7 @@ import { LanguageChoice } from '../../components/LanguageChoice';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { acceptRecentCode, SmsCodeForm } from '../../components/SmsCodeForm';
 import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useAppServices } from '../../providers/services';
 import { BrandHeader } from './BrandHeader';
 
@@ -29,10 +28,7 @@ export function SignInScreen(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const wasDeleted = useStore(session.store, state => state.wasDeleted);
   const [sent, setSent] = useState<{ phone: string; delivery: CodeDelivery } | null>(null);
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { phone: '' },
-  });
+  const { control, handleSubmit } = useSchemaForm(formSchema, { phone: '' });
 
   const sendCode = (phone: string): Promise<CodeDelivery> =>
     callFunction('sendSignInCode', { phone, language: getLanguage() });

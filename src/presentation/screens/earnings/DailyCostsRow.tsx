@@ -1,16 +1,15 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { costSchema } from '@tipahiya/domain/input';
 import { convertToRupees, formatRupees } from '@tipahiya/domain/money';
 import { getIndiaDay } from '@tipahiya/domain/periods';
 import type { DailyCosts } from '@tipahiya/domain/records';
+import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { createCostsQuery } from '../../../modules/earnings/earningsQueries';
 import { MenuRow } from '../../../shared/components/card';
 import { TextField } from '../../../shared/components/form';
 import { useText } from '../../../shared/i18n/TextContext';
 import { ActionDialog } from '../../components/ActionDialog';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 
 const formSchema = v.object({ rentPaise: costSchema, chargingPaise: costSchema });
@@ -22,12 +21,9 @@ function formatForEditing(paise: number): string {
 function DailyCostsDialog({ costs, onClose }: { costs: DailyCosts; onClose(): void }): ReactElement {
   const { records, clock, queryCache } = useDriverServices();
   const { earnings, common } = useText();
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: {
-      rentPaise: formatForEditing(costs.rentPaise),
-      chargingPaise: formatForEditing(costs.chargingPaise),
-    },
+  const { control, handleSubmit } = useSchemaForm(formSchema, {
+    rentPaise: formatForEditing(costs.rentPaise),
+    chargingPaise: formatForEditing(costs.chargingPaise),
   });
 
   async function saveCosts(values: DailyCosts): Promise<void> {

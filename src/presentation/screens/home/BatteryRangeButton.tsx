@@ -1,9 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { kilometresSchema } from '@tipahiya/domain/input';
+import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { selectMetersLeft } from '../../../modules/range/batteryRange';
 import { Button, Touchable } from '../../../shared/components/button';
@@ -15,6 +13,7 @@ import { formatKilometres } from '../../../shared/i18n/format';
 import { useText } from '../../../shared/i18n/TextContext';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '../../../shared/theme/tokens';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 
 const LOW_RANGE_METERS = 10_000;
@@ -23,10 +22,7 @@ const formSchema = v.object({ kilometres: kilometresSchema });
 function BatteryRangeDialog({ isCounting, onClose }: { isCounting: boolean; onClose(): void }): ReactElement {
   const { range } = useDriverServices();
   const text = useText();
-  const { control, handleSubmit } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { kilometres: '' },
-  });
+  const { control, handleSubmit } = useSchemaForm(formSchema, { kilometres: '' });
 
   function saveRange(kilometres: number | null): void {
     range.setKilometres(kilometres);

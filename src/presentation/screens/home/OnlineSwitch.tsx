@@ -6,7 +6,7 @@ import type { ShiftStatus } from '../../../modules/shift/shift';
 import { Touchable } from '../../../shared/components/button';
 import { SwitchTrack } from '../../../shared/components/form';
 import { layoutStyles } from '../../../shared/components/layout';
-import { AppText, Icon } from '../../../shared/components/text';
+import { AppText, Icon, type IconName } from '../../../shared/components/text';
 import { useText } from '../../../shared/i18n/TextContext';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { RADIUS, SPACING, type ColorName } from '../../../shared/theme/tokens';
@@ -15,7 +15,7 @@ import { RefusalDialog } from '../../components/RefusalNotice';
 import { useAction } from '../../hooks/useAction';
 import { useDriverServices } from '../../providers/services';
 
-const APPEARANCES: Record<ShiftStatus, { icon: string; background: ColorName; label: ColorName }> = {
+const APPEARANCES: Record<ShiftStatus, { icon: IconName; background: ColorName; label: ColorName }> = {
   offline: { icon: 'power-off', background: 'band', label: 'text' },
   locating: { icon: 'satellite-dish', background: 'warningSoft', label: 'warning' },
   connecting: { icon: 'tower-broadcast', background: 'warningSoft', label: 'warning' },

@@ -1,9 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { CALLABLE_SCHEMAS } from '@tipahiya/domain/api';
 import { isStandardRegistration, phoneSchema } from '@tipahiya/domain/input';
+import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import type { ProfileDraft } from '../../../modules/profile/profile';
 import { Button } from '../../../shared/components/button';
 import { AmountRow, Card } from '../../../shared/components/card';
@@ -13,6 +12,7 @@ import { useText } from '../../../shared/i18n/TextContext';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 import { LicencePhotoField } from './LicencePhotoField';
 
@@ -30,9 +30,9 @@ interface ProfileFormProps {
 export function ProfileForm({ initial, isNew, onSubmit }: ProfileFormProps): ReactElement {
   const { profile: text } = useText();
   const { profile } = useDriverServices();
-  const { control, handleSubmit, getValues, formState } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { ...(profile.getState().draft ?? initial), licencePhoto: isNew ? '' : null },
+  const { control, handleSubmit, getValues, formState } = useSchemaForm(formSchema, {
+    ...(profile.getState().draft ?? initial),
+    licencePhoto: isNew ? '' : null,
   });
   const { field: photoField, fieldState: photoState } = useController({ control, name: 'licencePhoto' });
   const [unusualValues, setUnusualValues] = useState<ProfileValues | null>(null);

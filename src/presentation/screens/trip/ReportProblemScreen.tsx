@@ -1,9 +1,7 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { noteSchema } from '@tipahiya/domain/input';
 import { PROBLEM_TOPICS, type ProblemTopic } from '@tipahiya/domain/records';
+import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { RadioList, TextField } from '../../../shared/components/form';
 import { EmptyState, Screen } from '../../../shared/components/layout';
@@ -12,6 +10,7 @@ import { useText } from '../../../shared/i18n/TextContext';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { useAction } from '../../hooks/useAction';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 import type { ScreenProps } from '../../routes/routeParams';
 
@@ -22,10 +21,7 @@ export function ReportProblemScreen({ navigation, route }: ScreenProps<'ReportPr
   const { safety, common } = useText();
   const [topic, setTopic] = useState<ProblemTopic | null>(null);
   const [isSent, setSent] = useState(false);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { note: '' },
-  });
+  const { control, handleSubmit, formState } = useSchemaForm(formSchema, { note: '' });
   const send = useAction<[]>(
     handleSubmit(async ({ note }) => {
       if (!topic) return;

@@ -2,7 +2,7 @@ import type { CallableInput } from '@tipahiya/domain/api';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../shared/components/button';
-import { AppText, Icon } from '../../../shared/components/text';
+import { AppText } from '../../../shared/components/text';
 import { useText } from '../../../shared/i18n/TextContext';
 import { RefusalNotice } from '../../components/RefusalNotice';
 import { useAction } from '../../hooks/useAction';
@@ -41,7 +41,9 @@ export function RiderRating(): ReactElement | null {
             style={styles.star}
             onPress={() => rate.run(stars)}
           >
-            <Icon name="star" size={26} color="accent" isSolid={stars <= givenStars} />
+            <AppText variant="figure" color="accent">
+              {stars <= givenStars ? '★' : '☆'}
+            </AppText>
           </Touchable>
         ))}
       </View>

@@ -1,10 +1,8 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
 import { amountSchema, formatPhone } from '@tipahiya/domain/input';
 import { convertToRupees, formatRupees } from '@tipahiya/domain/money';
+import * as v from '@tipahiya/domain/validation';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
-import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { TextField } from '../../../shared/components/form';
 import { Dialog } from '../../../shared/components/popup';
@@ -12,6 +10,7 @@ import { useText } from '../../../shared/i18n/TextContext';
 import { requestWithdrawal } from '../../../modules/wallet/withdrawal';
 import { ActionDialog } from '../../components/ActionDialog';
 import { useDriver } from '../../hooks/useRecords';
+import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useDriverServices } from '../../providers/services';
 
 const formSchema = v.object({ amountPaise: amountSchema });
@@ -27,10 +26,7 @@ export function WithdrawDialog({ availablePaise, onClose }: WithdrawDialogProps)
   const { payoutWallet } = useDriver();
   const [attemptId] = useState(randomUUID);
   const [requestedPaise, setRequestedPaise] = useState<number | null>(null);
-  const { control, handleSubmit, setValue } = useForm({
-    resolver: valibotResolver(formSchema),
-    defaultValues: { amountPaise: '' },
-  });
+  const { control, handleSubmit, setValue } = useSchemaForm(formSchema, { amountPaise: '' });
 
   if (requestedPaise !== null) {
     return (

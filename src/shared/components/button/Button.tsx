@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING, TARGET, type ColorName } from '../../theme/tokens';
-import { AppText, Icon } from '../text';
+import { AppText, Icon, type IconName } from '../text';
 
 interface Appearance {
   label: ColorName;
@@ -22,7 +22,7 @@ const DISABLED_APPEARANCE: Appearance = { label: 'secondary', background: 'band'
 
 export interface ButtonProps {
   label: string;
-  icon?: string;
+  icon?: IconName;
   kind?: keyof typeof APPEARANCES;
   /** For the main action of a driving screen. */
   isLarge?: boolean;

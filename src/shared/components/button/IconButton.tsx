@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SHADOW, type ColorName } from '../../theme/tokens';
-import { Icon } from '../text';
+import { Icon, type IconName } from '../text';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
   label: string;
-  icon: string;
+  icon: IconName;
   color?: ColorName;
   /** For a button over the map. */
   isFloating?: boolean;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Row, type Tone } from '../layout';
-import { AppText, Icon } from '../text';
+import { AppText, Icon, type IconName } from '../text';
 
 interface ChipProps {
-  icon: string;
+  icon: IconName;
   label: string;
   tone?: Tone;
 }

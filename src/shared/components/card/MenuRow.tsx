@@ -5,10 +5,10 @@ import { RADIUS, SPACING } from '../../theme/tokens';
 import { Touchable } from '../button';
 import { SwitchTrack } from '../form/SwitchTrack';
 import { IconBadge, layoutStyles, type Tone } from '../layout';
-import { AppText, Icon } from '../text';
+import { AppText, Icon, type IconName } from '../text';
 
 interface MenuRowProps {
-  icon: string;
+  icon: IconName;
   title: string;
   value?: string;
   tone?: Tone;

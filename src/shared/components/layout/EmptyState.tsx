@@ -3,11 +3,11 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useText } from '../../i18n/TextContext';
 import { useTheme } from '../../theme/ThemeProvider';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../text';
+import { AppText, type IconName } from '../text';
 import { IconBadge, type Tone } from './IconBadge';
 
 interface EmptyStateProps {
-  icon: string;
+  icon: IconName;
   title: string;
   body?: string;
   tone?: Tone;

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS } from '../../theme/tokens';
-import { Icon } from '../text';
+import { Icon, type IconName } from '../text';
 
 export type Tone = 'accent' | 'warning' | 'danger';
 
 interface IconBadgeProps {
-  icon: string;
+  icon: IconName;
   size?: number;
   tone?: Tone;
 }

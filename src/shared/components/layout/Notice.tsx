@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { Touchable } from '../button';
-import { AppText, Icon } from '../text';
+import { AppText, Icon, type IconName } from '../text';
 import type { Tone } from './IconBadge';
 import { layoutStyles, Row } from './Row';
 
@@ -11,11 +11,11 @@ interface NoticeProps {
   title: string;
   body?: string;
   tone?: Tone;
-  icon?: string;
+  icon?: IconName;
   actions?: { label: string; onPress(): void }[];
 }
 
-const DEFAULT_ICONS: Record<Tone, string> = {
+const DEFAULT_ICONS: Record<Tone, IconName> = {
   accent: 'circle-check',
   warning: 'triangle-exclamation',
   danger: 'circle-exclamation',

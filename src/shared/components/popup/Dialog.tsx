@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useText } from '../../i18n/TextContext';
 import { Button, type ButtonProps } from '../button';
 import { IconBadge, layoutStyles, type Tone } from '../layout';
-import { AppText } from '../text';
+import { AppText, type IconName } from '../text';
 import { DialogFrame } from './DialogFrame';
 
 /** While true, dialogs step aside, keeping their state, for something more urgent. */
@@ -13,7 +13,7 @@ export const DialogsSuspendedContext = createContext(false);
 interface DialogProps {
   title: string;
   body?: string;
-  icon?: string;
+  icon?: IconName;
   tone?: Tone;
   /** Shown above the buttons, where it cannot scroll out of view. */
   notice?: ReactNode;

@@ -1,22 +1,23 @@
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
+import createIconSet from '@expo/vector-icons/createIconSet';
+import solidFont from '@fortawesome/fontawesome-free/webfonts/fa-solid-900.ttf';
 import type { ReactElement } from 'react';
 import type { TextStyle } from 'react-native';
 import { useTheme } from '../../theme/ThemeProvider';
 import type { ColorName } from '../../theme/tokens';
+import { GLYPHS, type IconName } from './glyphs';
+
+const FontAwesome6 = createIconSet(GLYPHS, 'FontAwesome6Free-Solid', solidFont);
 
 interface IconProps {
-  /** A Font Awesome 6 Free name. */
-  name: string;
+  name: IconName;
   size?: number;
   color?: ColorName;
-  isSolid?: boolean;
+
   style?: TextStyle;
 }
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, color = 'text', isSolid = true, style }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return (
-    <FontAwesome6 name={name} size={size} color={colors[color]} style={style} solid={isSolid} aria-hidden />
-  );
+  return <FontAwesome6 name={name} size={size} color={colors[color]} style={style} aria-hidden />;
 }
