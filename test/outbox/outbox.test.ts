@@ -242,6 +242,22 @@ test('a failing sync backs off and is reported once', async () => {
   expect(phone.reportError).toHaveBeenCalledTimes(1);
 });
 
+test('a request that times out is followed by a backoff, not by an instant retry', async () => {
+  let failRequest;
+  const submitCommands = vi.fn(() => new Promise((_resolve, reject) => (failRequest = reject)));
+  const phone = await createPhone({ server: { ...createMemoryTripServer(), submitCommands } });
+  phone.isConnected = true;
+  await phone.trips.markArrived();
+  await vi.waitFor(() => expect(submitCommands).toHaveBeenCalled());
+
+  phone.time += 30_000;
+  const sending = phone.trips.sendIfDue();
+  failRequest(new Refusal('no_connection'));
+  await sending;
+
+  expect(submitCommands).toHaveBeenCalledTimes(1);
+});
+
 test('unsent commands outlast a sign-out', async () => {
   const phone = await createStartedPhone();
   await phone.trips.close();

@@ -38,6 +38,6 @@ export async function rateRider(
     const { riderId } = requireRecord(await transaction.get(db.rideViews.doc(tripId)));
     const rider = (await transaction.get(db.riders.doc(riderId))).data();
     await saveTripChange(context, transaction, trip, { ...trip, hasRatedRider: true });
-    if (rider) transaction.update(db.riders.doc(riderId), { ...addRating(rider, stars) });
+    if (rider?.lastRideId) transaction.update(db.riders.doc(riderId), { ...addRating(rider, stars) });
   });
 }

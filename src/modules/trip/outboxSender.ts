@@ -33,7 +33,8 @@ export interface OutboxSender {
 
 export function createOutboxSender(dependencies: SenderDependencies, queue: Queue): OutboxSender {
   const { clock, crashReporter, isConnected, submitCommands } = dependencies;
-  let lastAttemptAt = 0;
+  /** When the last attempt ended; null while one is in progress. */
+  let lastAttemptAt: number | null = 0;
   let failureCount = 0;
   let hasReportedFailure = false;
   let isSendRequested = false;
@@ -51,6 +52,7 @@ export function createOutboxSender(dependencies: SenderDependencies, queue: Queu
   const drainOutbox = createSingleFlight(async () => {
     while (isSendRequested) {
       isSendRequested = false;
+      lastAttemptAt = null;
       const wasConnected = isConnected();
       try {
         await sendBatch();
@@ -68,7 +70,6 @@ export function createOutboxSender(dependencies: SenderDependencies, queue: Queu
 
   function sendNow(): Promise<void> {
     isSendRequested = true;
-    lastAttemptAt = clock.now();
     return drainOutbox();
   }
 
@@ -76,8 +77,9 @@ export function createOutboxSender(dependencies: SenderDependencies, queue: Queu
     sendNow,
     async sendIfDue() {
       const backoffMs = Math.min(MAX_BACKOFF_MS, SECOND_MS * 2 ** failureCount);
-      if (hasElapsed(clock, lastAttemptAt, failureCount > 0 ? backoffMs : FIX_UPLOAD_INTERVAL_MS))
-        await sendNow();
+      const intervalMs = failureCount > 0 ? backoffMs : FIX_UPLOAD_INTERVAL_MS;
+      if (lastAttemptAt === null) await drainOutbox();
+      else if (hasElapsed(clock, lastAttemptAt, intervalMs)) await sendNow();
     },
   };
 }

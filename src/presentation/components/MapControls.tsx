@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { IconButton } from '../../shared/components/button';
 import { useText } from '../../shared/i18n/TextContext';
+import { SPACING, TARGET } from '../../shared/theme/tokens';
 import { useAppServices } from '../providers/services';
+
+/** Maps add this to their bottom inset, which keeps Google's logo clear of the buttons. */
+export const CONTROLS_HEIGHT = TARGET.standard + SPACING.medium;
 
 interface MapControlsProps {
   isFollowing: boolean;

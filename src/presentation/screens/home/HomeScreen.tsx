@@ -8,7 +8,7 @@ import { AppText, Icon } from '../../../shared/components/text';
 import { useText } from '../../../shared/i18n/TextContext';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
 import { RADIUS, SHADOW, SPACING } from '../../../shared/theme/tokens';
-import { MapControls } from '../../components/MapControls';
+import { CONTROLS_HEIGHT, MapControls } from '../../components/MapControls';
 import { ThemedMap } from '../../components/ThemedMap';
 import { useDriverServices } from '../../providers/services';
 import type { ScreenProps } from '../../routes/routeParams';
@@ -36,7 +36,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <ThemedMap
         camera={isFollowing ? 'north_up' : 'free'}
         vehicle={vehicle}
-        insets={{ top, bottom: panelHeight }}
+        insets={{ top, bottom: panelHeight + CONTROLS_HEIGHT }}
         onPan={() => setFollowing(false)}
       />
       <ScrollView style={[styles.topArea, { marginTop: top }]} contentContainerStyle={styles.topContent}>

@@ -8,9 +8,9 @@ import { IconButton } from '../../../shared/components/button';
 import { layoutStyles } from '../../../shared/components/layout';
 import { useText } from '../../../shared/i18n/TextContext';
 import { useTheme } from '../../../shared/theme/ThemeProvider';
-import { SPACING, TARGET } from '../../../shared/theme/tokens';
+import { SPACING } from '../../../shared/theme/tokens';
 import { AccessNotice } from '../../components/AccessNotice';
-import { MapControls } from '../../components/MapControls';
+import { CONTROLS_HEIGHT, MapControls } from '../../components/MapControls';
 import { RefusalDialog } from '../../components/RefusalNotice';
 import { ThemedMap } from '../../components/ThemedMap';
 import { useAction } from '../../hooks/useAction';
@@ -19,8 +19,6 @@ import { useDriverServices } from '../../providers/services';
 import { SafetyButton } from './SafetyButton';
 import { TripSheet } from './TripSheet';
 import { TurnBanner } from './TurnBanner';
-
-const CONTROLS_HEIGHT = TARGET.standard + SPACING.small;
 
 interface DrivingLayoutProps {
   summary: ReactNode;
@@ -62,7 +60,7 @@ export function DrivingLayout({ summary, footer, children }: DrivingLayoutProps)
           pickup={leg === 'pickup' ? destination : null}
           drop={leg === 'drop' ? destination : null}
           line={progress ? { points: progress.remainingPath, isDashed: false } : directionLine}
-          insets={{ top: bannerHeight, bottom: sheetHeight }}
+          insets={{ top: bannerHeight, bottom: sheetHeight + CONTROLS_HEIGHT }}
           onPan={() => setFollowing(false)}
         />
         <View
