@@ -8,7 +8,7 @@ module.exports = {
     '\\.m?[jt]sx?$': ['babel-jest', { presets: [require.resolve('expo/internal/babel-preset')] }],
   },
   transformIgnorePatterns: [
-    'node_modules/(?!@?react-native|@?expo|@react-navigation|@ui-kitten|@gorhom|@?firebase|@bugsnag|p-limit|p-timeout|yocto-queue|react-error-boundary|standard-navigation)',
+    'node_modules/(?!@?react-native|@?expo|@react-navigation|@ui-kitten|@gorhom|@fortawesome|@?firebase|@bugsnag|p-limit|p-timeout|yocto-queue|react-error-boundary|standard-navigation)',
   ],
   // Libraries print deprecation warnings at every boot.
   silent: true,
