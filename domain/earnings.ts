@@ -1,7 +1,7 @@
 import type { Day } from './periods';
 import type { DailyCosts, DailyTotals, PaymentMethod, RunningCosts, Totals, Trip } from './records';
 
-export const EMPTY_TOTALS: Totals = {
+const EMPTY_TOTALS: Totals = {
   tripCount: 0,
   farePaise: 0,
   commissionPaise: 0,

@@ -5,7 +5,7 @@ import type { CancelReason, RideRequest, Trip, TripFlag } from './records';
 import type { Leg } from './route';
 import { DAY_MS, MINUTE_MS } from './time';
 
-export const ARRIVAL_RADIUS_METERS = 100;
+const ARRIVAL_RADIUS_METERS = 100;
 const RIDER_WAIT_MS = 5 * MINUTE_MS;
 const RIDER_DETAILS_RETENTION_MS = DAY_MS;
 

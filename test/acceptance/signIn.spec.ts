@@ -64,6 +64,24 @@ test('a code that is autofilled whole fills every box', async ({ app }) => {
   }
 });
 
+for (const [description, getTypedText] of [
+  ['some digits', () => '00'],
+  ['a refused code', mistypeCode],
+]) {
+  test(`a code pasted after ${description} replaces them`, async ({ app }) => {
+    const phone = generatePhone();
+    await app.open();
+    await app.requestCode(phone);
+    const { code } = await readLatestSms(phone);
+    await app.findField('SMS code').pressSequentially(getTypedText(code));
+    await expect(app.findButton('Confirm')).toHaveAttribute('aria-busy', 'false');
+
+    await app.page.keyboard.insertText(code);
+
+    await expect(app.findText('Your profile')).toBeVisible();
+  });
+}
+
 test('a new code can be requested only after the wait', async ({ app }) => {
   await app.open();
   await app.requestCode(generatePhone());

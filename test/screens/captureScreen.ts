@@ -11,8 +11,9 @@ const VARIANTS = [
 ];
 const ANIMATION_MS = 350;
 
-/** Saves the present screen in every variant, failing the test at its end on any fault. */
-export async function captureScreen(page, language, name) {
+/** Saves the screen, scrolled to the locator `subject`, in every variant, failing the test at its end on any fault. */
+export async function captureScreen(subject, language, name) {
+  const page = subject.page();
   for (const { width, height, colorScheme, textScale } of VARIANTS) {
     const label = `${language}/${name}-${width}-${colorScheme}`;
     await page.setViewportSize({ width, height });
@@ -34,6 +35,7 @@ export async function captureScreen(page, language, name) {
     } else {
       await page.waitForTimeout(ANIMATION_MS);
     }
+    await subject.scrollIntoViewIfNeeded();
     await page.screenshot({ path: `screenshots/${label}.png` });
     expect.soft(await page.evaluate(findLayoutFaults), `layout of ${label}`).toEqual([]);
     await page.evaluate(scaleText, 1);

@@ -15,7 +15,7 @@ const test = base.extend({
   capture: ({ app, language }, provide) =>
     provide(async (name, visibleText) => {
       await expect(app.findText(visibleText)).toBeVisible();
-      await captureScreen(app.page, language, name);
+      await captureScreen(app.findText(visibleText), language, name);
     }),
 });
 

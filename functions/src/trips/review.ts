@@ -24,7 +24,7 @@ export interface Booking {
   note: string;
 }
 
-export function listReviewKinds(trip: Trip, isStuck: boolean): ReviewKind[] {
+function listReviewKinds(trip: Trip, isStuck: boolean): ReviewKind[] {
   const applies: Record<ReviewKind, boolean> = {
     disputed: trip.cancelReason === 'disputed',
     unpaid: trip.state === 'completed' && trip.paymentState === 'unpaid',

@@ -18,7 +18,7 @@ export function isChargeDue(before: Trip, after: Trip): boolean {
   return hasJustEnded && after.paymentMethod === 'online' && isUnsettled;
 }
 
-export function isPaidOnline(trip: Trip): boolean {
+function isPaidOnline(trip: Trip): boolean {
   return trip.state === 'completed' && trip.paymentState === 'paid';
 }
 

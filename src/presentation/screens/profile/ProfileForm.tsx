@@ -2,7 +2,7 @@ import { CALLABLE_SCHEMAS } from '@tipahiya/domain/api';
 import { isStandardRegistration, phoneSchema } from '@tipahiya/domain/input';
 import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import type { ProfileDraft } from '../../../modules/profile/profile';
 import { Button } from '../../../shared/components/button';
 import { AmountRow, Card } from '../../../shared/components/card';

@@ -29,9 +29,10 @@ export function CodeField({
 
   function handleChange(text: string): void {
     const digits = extractDigits(text);
-    // Typing after a complete, refused code starts a new one.
-    const isRetyping = value.length === length && digits.length > length && digits.startsWith(value);
-    const code = (isRetyping ? digits.slice(length) : digits).slice(0, length);
+    const addedDigits = digits.startsWith(value) ? digits.slice(value.length) : '';
+    // Pasting a whole code, or typing after a complete one, replaces what was there.
+    const isNewCode = addedDigits.length >= length || (addedDigits.length > 0 && value.length === length);
+    const code = (isNewCode ? addedDigits : digits).slice(0, length);
     onChange(code);
     if (code.length === length && code !== value) onComplete(code);
   }
