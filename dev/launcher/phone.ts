@@ -5,7 +5,7 @@ import { OFFLINE_ENVIRONMENT } from '../../scripts/offlineEnvironment';
 
 const hostFlag = process.env.EXPO_PUBLIC_EMULATOR_HOST ? '--lan' : '--localhost';
 const args = process.argv.includes('--export')
-  ? ['export', 'dev/phone', '--platform', 'android', '--no-bytecode']
+  ? ['export', 'dev/phone', '--platform', 'android']
   : ['start', 'dev/phone', '--dev-client', hostFlag, '--port', '8083'];
 
 await execa('expo', args, { preferLocal: true, stdio: 'inherit', env: OFFLINE_ENVIRONMENT });

@@ -1,7 +1,8 @@
 import { test } from 'vitest';
-import { createInProcessServer } from '../../dev/server/inProcessServer';
+import { createEmulatorAdminApp } from '../../dev/server/adminApp';
 import { connectUser } from '../support/backend';
 import { createTestDriver } from '../support/identities';
+import { createTestServer } from '../support/testServer';
 import { checkSeeds } from './simulation';
 import { createEmulatorTripServer, createMemoryTripServer } from './tripServers';
 
@@ -10,7 +11,7 @@ test('10,000 faulty trips book what their fault-free runs book', async () => {
 });
 
 test('100 faulty trips against the real functions book what their fault-free runs book', async () => {
-  const server = createInProcessServer();
+  const server = createTestServer({ app: createEmulatorAdminApp(), clock: Date });
   const driver = await createTestDriver(server);
   const client = await connectUser(server, driver);
   console.table(
