@@ -17,7 +17,9 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    { name: 'acceptance', testDir: 'test/acceptance' },
+    // First, because the emulator's bulk writes slow down with every listener that it has served.
+    { name: 'acceptance-volume', testDir: 'test/acceptance', testMatch: 'volume.spec.ts' },
+    { name: 'acceptance', testDir: 'test/acceptance', testIgnore: 'volume.spec.ts' },
     { name: 'screens', testDir: 'test/screens', timeout: 600_000 },
   ],
 });

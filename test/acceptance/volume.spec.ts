@@ -9,9 +9,10 @@ test.beforeEach(async ({ server }) => {
   driver = await createTestDriver(server);
 });
 // Left in the emulator, these trips would slow the tests that follow.
-test.afterEach(({ server }) =>
-  rewriteAll(server.db.trips.where('driverId', '==', driver.id), (batch, ref) => batch.delete(ref)),
-);
+test.afterEach(async ({ app, server }) => {
+  await app.closeListeners();
+  await rewriteAll(server.db.trips.where('driverId', '==', driver.id), (batch, ref) => batch.delete(ref));
+});
 
 for (const tripCount of [10, 10_000]) {
   test(`Home, Earnings and History each read at most 60 documents with ${tripCount} trips`, async ({
