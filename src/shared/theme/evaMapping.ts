@@ -11,6 +11,7 @@ const COMMON_META = {
 
 /** Only the components in use: Eva's full mapping is 100 kB, and UI Kitten compiles all of it at launch. */
 export const EVA_MAPPING: EvaMapping = {
+  version: 1,
   components: {
     Text: {
       meta: { ...COMMON_META, parameters: { fontFamily: { type: 'string' } } },
