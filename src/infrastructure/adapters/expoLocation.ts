@@ -2,20 +2,36 @@ import { fixSchema, type Fix } from '@tipahiya/domain/fix';
 import * as v from '@tipahiya/domain/validation';
 import { isBatteryOptimizationEnabledAsync, isLowPowerModeEnabledAsync } from 'expo-battery';
 import { openSettings, sendIntent } from 'expo-linking';
-import * as Location from 'expo-location';
+import {
+  Accuracy,
+  ActivityType,
+  enableNetworkProviderAsync,
+  getBackgroundPermissionsAsync,
+  getCurrentPositionAsync,
+  getForegroundPermissionsAsync,
+  getLastKnownPositionAsync,
+  hasServicesEnabledAsync,
+  hasStartedLocationUpdatesAsync,
+  requestBackgroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  startLocationUpdatesAsync,
+  stopLocationUpdatesAsync,
+  type LocationObject,
+  type LocationTaskOptions,
+} from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
 import type { LocationProblem, LocationService } from '../ports';
 
 const TASK_NAME = 'tipahiya-location';
 
-const TRACKING_OPTIONS: Location.LocationTaskOptions = {
+const TRACKING_OPTIONS: LocationTaskOptions = {
   // Android can revert to the accuracy's preset intervals, and only this preset has a distance of 0.
-  accuracy: Location.Accuracy.BestForNavigation,
+  accuracy: Accuracy.BestForNavigation,
   // Android requires both intervals to pass, so "5 s or 20 m" is decided in JavaScript.
   timeInterval: 2000,
   distanceInterval: 0,
-  activityType: Location.ActivityType.AutomotiveNavigation,
+  activityType: ActivityType.AutomotiveNavigation,
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
 };
@@ -25,7 +41,7 @@ function readMeasurement(value: number | null): number | null {
   return value !== null && Number.isFinite(value) && value >= 0 ? Math.round(value * 100) / 100 : null;
 }
 
-function convertToFix({ coords, timestamp, mocked }: Location.LocationObject): Fix | null {
+function convertToFix({ coords, timestamp, mocked }: LocationObject): Fix | null {
   const fix = {
     time: Math.round(timestamp),
     lat: coords.latitude,
@@ -39,26 +55,26 @@ function convertToFix({ coords, timestamp, mocked }: Location.LocationObject): F
 }
 
 async function findProblem(): Promise<LocationProblem | null> {
-  const foreground = await Location.getForegroundPermissionsAsync();
+  const foreground = await getForegroundPermissionsAsync();
   if (!foreground.granted) return 'foreground_denied';
   if (foreground.android?.accuracy !== 'fine' && foreground.ios?.accuracy !== 'full')
     return 'approximate_only';
-  if (!(await Location.getBackgroundPermissionsAsync()).granted) return 'background_denied';
-  return (await Location.hasServicesEnabledAsync()) ? null : 'gps_off';
+  if (!(await getBackgroundPermissionsAsync()).granted) return 'background_denied';
+  return (await hasServicesEnabledAsync()) ? null : 'gps_off';
 }
 
 export const expoLocation: LocationService = {
   findProblem,
 
   async requestPermissions() {
-    const { granted } = await Location.requestForegroundPermissionsAsync();
-    if (granted) await Location.requestBackgroundPermissionsAsync();
+    const { granted } = await requestForegroundPermissionsAsync();
+    if (granted) await requestBackgroundPermissionsAsync();
   },
 
   async requestGps() {
     if (Platform.OS === 'ios') return openSettings();
     // Rejects when the driver dismisses the dialog; the caller checks the result with `findProblem`.
-    await Location.enableNetworkProviderAsync().catch(() => {});
+    await enableNetworkProviderAsync().catch(() => {});
   },
 
   async isBatteryRestricted() {
@@ -72,30 +88,29 @@ export const expoLocation: LocationService = {
   },
 
   async getLastKnownFix() {
-    const location = await Location.getLastKnownPositionAsync();
+    const location = await getLastKnownPositionAsync();
     return location && convertToFix(location);
   },
 
   async getCurrentFix() {
-    const options = { accuracy: Location.Accuracy.BestForNavigation, mayShowUserSettingsDialog: false };
-    return convertToFix(await Location.getCurrentPositionAsync(options));
+    const options = { accuracy: Accuracy.BestForNavigation, mayShowUserSettingsDialog: false };
+    return convertToFix(await getCurrentPositionAsync(options));
   },
 
   /** Must be called while the entry module loads: Android unregisters a task that it finds undefined. */
   setFixHandler(handler) {
-    defineTask<{ locations?: Location.LocationObject[] } | null>(TASK_NAME, ({ data }) =>
+    defineTask<{ locations?: LocationObject[] } | null>(TASK_NAME, ({ data }) =>
       handler((data?.locations ?? []).flatMap(location => convertToFix(location) ?? [])),
     );
   },
 
   startTracking: ({ title, body }) =>
-    Location.startLocationUpdatesAsync(TASK_NAME, {
+    startLocationUpdatesAsync(TASK_NAME, {
       ...TRACKING_OPTIONS,
       foregroundService: { notificationTitle: title, notificationBody: body, killServiceOnDestroy: false },
     }),
 
   async stopTracking() {
-    if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME))
-      await Location.stopLocationUpdatesAsync(TASK_NAME);
+    if (await hasStartedLocationUpdatesAsync(TASK_NAME)) await stopLocationUpdatesAsync(TASK_NAME);
   },
 };

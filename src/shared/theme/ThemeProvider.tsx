@@ -1,5 +1,4 @@
-import dark from '@eva-design/eva/themes/dark.json';
-import light from '@eva-design/eva/themes/light.json';
+import evaDefaults from '@eva-design/eva/themes/light.json';
 import { ApplicationProvider } from '@ui-kitten/components';
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { EVA_MAPPING } from './evaMapping';
@@ -15,9 +14,10 @@ const THEMES = {
   dark: { isDark: true, colors: PALETTES.dark },
 };
 
-function createEvaTheme({ isDark, colors }: Theme): Record<string, string> {
+/** Overrides every variable that `EVA_MAPPING` uses, so one set of defaults serves both themes. */
+function createEvaTheme({ colors }: Theme): Record<string, string> {
   return {
-    ...(isDark ? dark : light),
+    ...evaDefaults,
     'color-primary-500': colors.fill,
     'background-basic-color-1': colors.page,
     'background-basic-color-2': colors.card,
