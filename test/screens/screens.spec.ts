@@ -211,6 +211,25 @@ async function tourAccount({ app, driver, server, capture }) {
   await capture('deletion-confirm', deletion.confirmTitle);
 }
 
+async function tourFailures({ app, driver, capture }) {
+  const { account, common } = app.text;
+  await app.findSwitch().waitFor();
+  await app.setDevice({ isNetworkCut: true });
+
+  async function relaunchWithProfile(state) {
+    const item = [`driver:${driver.id}:profile`, JSON.stringify({ state, version: 1 })];
+    await app.page.evaluate(([key, value]) => localStorage.setItem(key, value), item);
+    await app.relaunch();
+  }
+
+  await relaunchWithProfile({ isLoaded: false, driver: null });
+  await capture('profile-load-failed', common.loadFailed);
+  // A driver record without a phone number makes Account throw while rendering.
+  await relaunchWithProfile({ isLoaded: true, driver: { status: 'approved' } });
+  await app.tap(account.title);
+  await capture('crash', common.crashed);
+}
+
 test('the layout check notices text that does not fit', async ({ app }) => {
   await app.open();
   await app.findButton('Send code').waitFor();
@@ -226,5 +245,6 @@ for (const language of LANGUAGES) {
     test('on an online ride through a dead zone', tourDeadZoneRide);
     test('in Earnings, Wallet and History', tourMoney);
     test('in Account', tourAccount);
+    test('after a failed load or a crash', tourFailures);
   });
 }
