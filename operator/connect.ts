@@ -1,5 +1,7 @@
 import { createDataContext, type OperatorContext } from '@tipahiya/functions/context';
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 export interface ConnectionOptions {
@@ -21,5 +23,8 @@ export function connectOperator({ project, emulators, operator }: ConnectionOpti
   if (!project && !emulators) throw new Error('Pass --project <id>, or --emulators.');
   if (emulators) Object.assign(process.env, EMULATOR_ENVIRONMENT);
   const app = initializeApp({ projectId: project ?? EMULATOR_PROJECT_ID }, randomUUID());
-  return { ...createDataContext({ app, clock: Date }), operator };
+  return {
+    ...createDataContext({ firestore: getFirestore(app), auth: getAuth(app), clock: Date }),
+    operator,
+  };
 }

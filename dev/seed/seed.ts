@@ -39,11 +39,11 @@ async function bookWorkingDay(
   }
 }
 
-async function withdrawHundreds({ app, db }: InProcessServer, driver: User, time: number): Promise<void> {
+async function withdrawHundreds({ db }: InProcessServer, driver: User, time: number): Promise<void> {
   const { balancePaise } = requireRecord(await db.wallets.doc(driver.id).get());
   const amountPaise = balancePaise - (balancePaise % MIN_WITHDRAWAL_PAISE);
   if (amountPaise < MIN_WITHDRAWAL_PAISE) return;
-  const pastServer = createInProcessServer({ app, clock: { now: () => time } });
+  const pastServer = createInProcessServer({ clock: { now: () => time } });
   const withdrawalId = randomUUID();
   await pastServer.callAs(driver, 'requestWithdrawal', { withdrawalId, amountPaise });
   await settleTransfer(pastServer, {

@@ -7,7 +7,7 @@ import type { CallableRequest } from 'firebase-functions/https';
 import { readFileSync } from 'node:fs';
 import { DEV_SECRETS } from '../secrets';
 import { townRouter } from '../town/townRouter';
-import { createEmulatorAdminApp } from './adminApp';
+import { createAdminClients } from './adminClients';
 
 export const SAMPLE_LICENCE_PATH = 'dev/seed/sample-licence.jpg';
 
@@ -39,13 +39,13 @@ export interface InProcessServer extends ServerContext, OperatorContext {
 export function createInProcessServer(overrides: Partial<ServerPorts> = {}): InProcessServer {
   const ports: ServerPorts = {
     ...DEV_SECRETS,
+    ...createAdminClients(),
     clock: Date,
     sms: { sendMessage: async () => {} },
     router: townRouter,
     payments: null,
     deadlines: { scheduleDeadline: async () => {} },
     ...overrides,
-    app: overrides.app ?? createEmulatorAdminApp(),
   };
 
   const server: InProcessServer = {

@@ -1,14 +1,11 @@
-import { getAuth, type Auth } from 'firebase-admin/auth';
-import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 import { createDatabase, type Database } from './database';
 import type { ServerPorts } from './ports';
 
+type DataPorts = Pick<ServerPorts, 'firestore' | 'auth' | 'clock'>;
+
 /** What the functions and the operator's command line share: no gateways and no secrets. */
-export interface DataContext {
-  firestore: Firestore;
+export interface DataContext extends DataPorts {
   db: Database;
-  auth: Auth;
-  clock: ServerPorts['clock'];
 }
 
 export type ServerContext = DataContext & ServerPorts;
@@ -18,7 +15,6 @@ export interface OperatorContext extends DataContext {
   operator: string;
 }
 
-export function createDataContext({ app, clock }: Pick<ServerPorts, 'app' | 'clock'>): DataContext {
-  const firestore = getFirestore(app);
-  return { firestore, db: createDatabase(firestore), auth: getAuth(app), clock };
+export function createDataContext({ firestore, auth, clock }: DataPorts): DataContext {
+  return { firestore, auth, clock, db: createDatabase(firestore) };
 }

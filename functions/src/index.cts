@@ -1,5 +1,7 @@
 import { FUNCTIONS_REGION } from '@tipahiya/domain/api';
 import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineJsonSecret } from 'firebase-functions/params';
 import { createFunctions } from './createFunctions';
@@ -18,7 +20,8 @@ function createProductionPorts(): ServerPorts {
   const app = initializeApp();
   return {
     ...secrets,
-    app,
+    firestore: getFirestore(app),
+    auth: getAuth(app),
     clock: Date,
     sms: createKannelGateway(kannel),
     router: createValhallaRouter(valhalla),

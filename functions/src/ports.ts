@@ -1,7 +1,8 @@
 import type { Point } from '@tipahiya/domain/geometry';
 import type { Language } from '@tipahiya/domain/language';
 import type { Route } from '@tipahiya/domain/route';
-import type { App } from 'firebase-admin/app';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
 
 export type CodePurpose = 'sign_in' | 'payout_change';
 
@@ -66,7 +67,8 @@ export interface DeadlineScheduler {
 }
 
 export interface ServerPorts {
-  app: App;
+  firestore: Firestore;
+  auth: Auth;
   clock: { now(): number };
   sms: SmsGateway;
   router: Router;

@@ -1,5 +1,5 @@
 import { test } from 'vitest';
-import { createEmulatorAdminApp } from '../../dev/server/adminApp';
+import { createAdminClients } from '../../dev/server/adminClients';
 import { connectUser } from '../support/backend';
 import { createTestDriver } from '../support/identities';
 import { createTestServer } from '../support/testServer';
@@ -11,7 +11,7 @@ test('10,000 faulty trips book what their fault-free runs book', async () => {
 });
 
 test('100 faulty trips against the real functions book what their fault-free runs book', async () => {
-  const server = createTestServer({ app: createEmulatorAdminApp(), clock: Date });
+  const server = createTestServer({ ...createAdminClients(), clock: Date });
   const driver = await createTestDriver(server);
   const client = await connectUser(server, driver);
   console.table(

@@ -30,7 +30,7 @@ async function runOperator(...args) {
   const appendText = line => (result.text += line);
   const output = { log: appendText, error: appendText, table: rows => (result.rows = rows) };
   const exitCode = await runOperatorCommand(
-    ['--emulators', '--project', server.app.options.projectId, '--operator', 'office', ...args],
+    ['--emulators', '--project', server.auth.app.options.projectId, '--operator', 'office', ...args],
     output,
   );
   return { ...result, exitCode };

@@ -7,7 +7,7 @@ import { once } from 'node:events';
 import { expect, vi } from 'vitest';
 import { CONTROL_URL } from '../../dev/addresses';
 import { BANK_CREDENTIALS } from '../../dev/secrets';
-import { createEmulatorAdminApp } from '../../dev/server/adminApp';
+import { createAdminClients } from '../../dev/server/adminClients';
 import { createInProcessServer } from '../../dev/server/inProcessServer';
 import { createParkedFix, simulateDrive } from '../../dev/town/simulateDrive';
 import { RICKSHAW_STAND } from '../../dev/town/town';
@@ -23,7 +23,7 @@ export function createTestServer(overrides = {}) {
     advance: durationMs => (clock.time += durationMs),
   };
   return createInProcessServer({
-    app: createEmulatorAdminApp(`demo-${randomUUID().slice(0, 13)}`),
+    ...createAdminClients(`demo-${randomUUID().slice(0, 13)}`),
     clock,
     sms: { sendMessage: vi.fn(async () => {}) },
     deadlines: { scheduleDeadline: vi.fn(async () => {}) },
