@@ -1,8 +1,8 @@
-import type { TripCommand } from './commands';
+import { listCommandFixes, type TripCommand } from './commands';
 import type { Trip } from './records';
 import type { RefusalReason } from './refusal';
 import { cancelTrip, flagTrip, getRemainingWait, isAtPickup, isAwaitingPayment, isBeforeStart } from './trip';
-import { completeMeasuredTrip, measureFixes } from './tripDistance';
+import { completeMeasuredTrip, measureFixes, updateOrigin } from './tripDistance';
 
 export interface CommandContext {
   /** The upper bound for command times: the time of receipt on the server. */
@@ -24,6 +24,7 @@ export function clampCommandTime(trip: Trip, command: TripCommand, latestTime: n
 /** The trip state machine, run by both phone and server. A refused command leaves `trip` unchanged. */
 export function applyCommand(trip: Trip, command: TripCommand, context: CommandContext): CommandResult {
   const { action, fix, sessionId } = command;
+  const fixes = listCommandFixes(command);
   const time = clampCommandTime(trip, command, context.latestTime);
   const acceptAs = (changed: Trip): CommandResult => ({ trip: changed, refusal: null });
   const refuseWith = (refusal: RefusalReason): CommandResult => ({ trip, refusal });
@@ -33,7 +34,7 @@ export function applyCommand(trip: Trip, command: TripCommand, context: CommandC
       if (trip.state !== 'to_pickup') return refuseWith('wrong_state');
       if (!isAtPickup(trip, fix)) return refuseWith('not_at_pickup');
       return acceptAs({
-        ...(fix?.mocked ? flagTrip(trip, 'mocked_fix') : trip),
+        ...updateOrigin(fix?.mocked ? flagTrip(trip, 'mocked_fix') : trip, fixes),
         state: 'arrived',
         arrivedAt: time,
       });
@@ -44,7 +45,7 @@ export function applyCommand(trip: Trip, command: TripCommand, context: CommandC
       if (codeRefusal) return refuseWith(codeRefusal);
       const routePolyline = trip.routes.drop?.polyline ?? '';
       const started: Trip = { ...trip, state: 'in_trip', startedAt: time, routePolyline };
-      return acceptAs(measureFixes(started, fix ? [fix] : [], sessionId));
+      return acceptAs(measureFixes(updateOrigin(started, fixes), fixes, sessionId));
     }
 
     case 'start_without_code':
@@ -52,7 +53,8 @@ export function applyCommand(trip: Trip, command: TripCommand, context: CommandC
       return acceptAs(cancelTrip(trip, 'disputed', time));
 
     case 'fixes':
-      return acceptAs(trip.state === 'in_trip' ? measureFixes(trip, action.fixes, sessionId) : trip);
+      if (trip.state === 'arrived') return acceptAs(updateOrigin(trip, fixes));
+      return acceptAs(trip.state === 'in_trip' ? measureFixes(trip, fixes, sessionId) : trip);
 
     case 'end': {
       if (trip.state !== 'in_trip') return refuseWith('wrong_state');

@@ -1,5 +1,5 @@
 import * as v from './validation';
-import { fixSchema } from './fix';
+import { fixSchema, type Fix } from './fix';
 import { createCodeSchema, START_CODE_LENGTH } from './input';
 import { DRIVER_CANCEL_REASONS } from './records';
 
@@ -35,3 +35,8 @@ export const tripCommandSchema = v.object({
 
 export type TripAction = v.InferOutput<typeof tripActionSchema>;
 export type TripCommand = v.InferOutput<typeof tripCommandSchema>;
+
+export function listCommandFixes({ action, fix }: TripCommand): Fix[] {
+  if (action.type === 'fixes') return action.fixes;
+  return fix ? [fix] : [];
+}

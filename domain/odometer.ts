@@ -1,7 +1,7 @@
 import type { Fix } from './fix';
 import { measureDistance, type Point } from './geometry';
 import type { Sample } from './odometerPath';
-import { advanceTracker, createTracker, selectTrack, type Tracker } from './odometerTrack';
+import { advanceTracker, createTracker, selectTrack, trustExpectedJump, type Tracker } from './odometerTrack';
 
 /**
  * Stored in the trip document, so it must stay small, plain JSON. Hermes and V8 must compute the
@@ -58,6 +58,11 @@ export function advanceOdometer(odometer: Odometer, fix: Fix): Odometer {
   const sample = createSample(fix);
   const tracker = odometer.tracker ? advanceTracker(odometer.tracker, sample) : createTracker(sample);
   return { ...odometer, tracker, inaccurateFixCount };
+}
+
+/** Call after `advanceOdometer`. A long gap otherwise needs many fixes to be told from an outlier. */
+export function bridgeExpectedGap(odometer: Odometer, isExpected: (point: Point) => boolean): Odometer {
+  return { ...odometer, tracker: odometer.tracker && trustExpectedJump(odometer.tracker, isExpected) };
 }
 
 export function readOdometer({ tracker, hasMockedFix }: Odometer): OdometerReading {

@@ -1,4 +1,4 @@
-import { measureDistance } from './geometry';
+import { measureDistance, type Point } from './geometry';
 import { createPath, extendPath, MAX_INTERVAL_SECONDS, type Path, type Sample } from './odometerPath';
 
 /** One hypothesis of where the vehicle drove. */
@@ -149,4 +149,18 @@ export function advanceTracker(tracker: Tracker, sample: Sample): Tracker {
     return extendCandidate(confirmed, candidate, sample);
   }
   return startCandidate(selectTrack(tracker), sample);
+}
+
+/** Reads the latest jump at once, however long, if it was reachable and `isExpected` holds at both ends. */
+export function trustExpectedJump(tracker: Tracker, isExpected: (point: Point) => boolean): Tracker {
+  const { confirmed, candidate } = tracker;
+  if (candidate?.sampleCount !== confirmed.sampleCount + 1) return tracker;
+  const sample = candidate.path.lastSample;
+  const isTrusted =
+    isReachable(measureStep(confirmed, sample)) &&
+    isExpected(confirmed.path.lastSample) &&
+    isExpected(sample);
+  return isTrusted
+    ? { confirmed, candidate: { ...extendTrack(confirmed, sample), isPlausible: true } }
+    : tracker;
 }

@@ -1,6 +1,6 @@
 import type { Fix } from './fix';
-import { decodePolyline, encodePolyline } from './geometry';
-import { advanceOdometer, readOdometer } from './odometer';
+import { decodePolyline, encodePolyline, measurePolyline, type Point } from './geometry';
+import { advanceOdometer, bridgeExpectedGap, createOdometer, readOdometer } from './odometer';
 import type { Trip } from './records';
 import { completeTrip, flagTrip } from './trip';
 
@@ -10,6 +10,16 @@ const PATH_SPACING_RATIO = 0.01;
 const ESTIMATE_TOLERANCE_KM = 1;
 const ESTIMATE_TOLERANCE_RATIO = 0.5;
 
+function getEstimateToleranceKm({ estDistanceKm }: Trip): number {
+  return Math.max(ESTIMATE_TOLERANCE_KM, estDistanceKm * ESTIMATE_TOLERANCE_RATIO);
+}
+
+/** Returns whether a drive from the pickup through `point` to the drop could match the estimate. */
+function isAlongRide(trip: Trip, point: Point): boolean {
+  const shortestKm = measurePolyline([trip.pickup, point, trip.drop]) / 1000;
+  return shortestKm <= trip.estDistanceKm + getEstimateToleranceKm(trip);
+}
+
 function extendDrivenPath(trip: Trip): Trip {
   const { position, distanceMeters } = readOdometer(trip.odometer);
   if (!position) return trip;
@@ -18,12 +28,21 @@ function extendDrivenPath(trip: Trip): Trip {
 }
 
 function measureFix(trip: Trip, fix: Fix): Trip {
-  const odometer = advanceOdometer(trip.odometer, fix);
+  const odometer = bridgeExpectedGap(advanceOdometer(trip.odometer, fix), point => isAlongRide(trip, point));
   const { distanceMeters } = readOdometer(odometer);
   const measured = { ...trip, odometer, distanceKm: distanceMeters / 1000 };
   const spacingMeters = Math.max(MIN_PATH_SPACING_METERS, distanceMeters * PATH_SPACING_RATIO);
   const isPointDue = !trip.drivenPolyline || distanceMeters - trip.drivenPolylineMeters >= spacingMeters;
   return isPointDue ? extendDrivenPath(measured) : measured;
+}
+
+/** Restarts the odometer at the last usable of `fixes`, so that a start without GPS is measured from there. */
+export function updateOrigin(trip: Trip, fixes: Fix[]): Trip {
+  const odometer = fixes
+    .map(fix => advanceOdometer(createOdometer(), fix))
+    .filter(({ tracker }) => tracker !== null)
+    .pop();
+  return odometer ? { ...trip, odometer } : trip;
 }
 
 /** Late fixes from a replaced phone are skipped: the new phone's first fix has bridged that stretch. */
@@ -38,7 +57,7 @@ export function completeMeasuredTrip(trip: Trip, time: number): Trip {
   let completed = completeTrip(extendDrivenPath(trip), reading.distanceMeters, time);
   if (reading.hasLongGap) completed = flagTrip(completed, 'long_gap');
   if (reading.hasMockedFix) completed = flagTrip(completed, 'mocked_fix');
-  const toleranceKm = Math.max(ESTIMATE_TOLERANCE_KM, trip.estDistanceKm * ESTIMATE_TOLERANCE_RATIO);
-  const isFarFromEstimate = Math.abs(completed.distanceKm - trip.estDistanceKm) > toleranceKm;
+  const isFarFromEstimate =
+    Math.abs(completed.distanceKm - trip.estDistanceKm) > getEstimateToleranceKm(trip);
   return isFarFromEstimate ? flagTrip(completed, 'distance_mismatch') : completed;
 }

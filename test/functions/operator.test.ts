@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@tipahiya/domain/time';
 import { randomUUID } from 'node:crypto';
 import { mkdtempSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { SAMPLE_LICENCE_PATH } from '../../dev/server/inProcessServer';
+import { createParkedFix } from '../../dev/town/simulateDrive';
 import { runOperatorCommand } from '../../operator/program';
 import {
   bookTestTrip,
@@ -14,6 +16,7 @@ import {
   readRecord,
 } from '../support/backend';
 import { createTestDriver } from '../support/identities';
+import { offsetFromStand } from '../support/journeys';
 import { acceptRide, completeRide, createTestServer, expectRefusal } from '../support/testServer';
 
 const NOTE = ['--note', 'Checked'];
@@ -129,6 +132,15 @@ describe('trips', () => {
       riderId: rider.id,
       track: { fare: '₹44' },
     });
+  });
+
+  test('trip measures from the arrival when the start has no fix', async () => {
+    const ride = await acceptRide(server, { driver });
+    await server.callAs(ride.rider, 'cancelRide', { requestId: ride.tripId });
+    const [arrive, start] = ride.startActions;
+    const fixAt3Km = createParkedFix(offsetFromStand(3400), 10 * MINUTE_MS);
+    await ride.sendActions(arrive, { ...start, fix: null }, { type: 'fixes', fixes: [fixAt3Km] });
+    expect(JSON.parse((await runOperator('trip', ride.tripId)).text).track).toMatchObject({ fare: '₹40' });
   });
 
   test('book takes a distance in place of the track’s', async () => {

@@ -21,6 +21,7 @@ async function createPhone({ server = createMemoryTripServer(), sessionId = 1 } 
     writeSizes: [],
     batches: [],
     reportError: vi.fn(),
+    recentFix: createParkedFix(PICKUP, 0),
     staleFix: null,
   };
   const storage = createMemoryStorage(new Map(), async (write, value) => {
@@ -35,7 +36,7 @@ async function createPhone({ server = createMemoryTripServer(), sessionId = 1 } 
       storage,
       clock: { now: () => phone.time },
       position: {
-        getRecentFix: () => createParkedFix(PICKUP, 0),
+        getRecentFix: () => phone.recentFix,
         fetchFixIfStale: async () => phone.staleFix,
       },
       crashReporter: phone,
@@ -143,6 +144,30 @@ describe('the fare of a 3 km trip', () => {
     phone.staleFix = driveSecondHalf(halfwayTime).at(-1);
     await phone.trips.endTrip();
     expect(await phone.reconnect()).toMatchObject({ farePaise: 4000, flags: ['long_gap'] });
+  });
+
+  test.each([
+    ['no fix', null],
+    ['an inaccurate fix', { ...createParkedFix(offsetFromPickup(-900), 0), accuracy: 1000 }],
+  ])('is whole when the trip starts with %s and GPS returns halfway', async (_name, startFix) => {
+    const phone = await createPhone();
+    await phone.trips.markArrived();
+    phone.recentFix = startFix;
+    await phone.trips.startTrip(phone.server.startCode);
+    await phone.trips.recordFixes(driveSecondHalf(halfwayTime));
+    await phone.trips.endTrip();
+    expect(await phone.reconnect()).toMatchObject({ farePaise: 4000, flags: ['long_gap'] });
+  });
+
+  test('excludes driving between Arrived and a start with no fix', async () => {
+    const phone = await createPhone();
+    await phone.trips.markArrived();
+    await phone.trips.recordFixes(firstHalf);
+    phone.recentFix = null;
+    await phone.trips.startTrip(phone.server.startCode);
+    await phone.trips.recordFixes(driveSecondHalf(halfwayTime));
+    await phone.trips.endTrip();
+    expect(await phone.reconnect()).toMatchObject({ farePaise: 2500 });
   });
 
   test('is flagged when a fix is mocked', async () => {

@@ -1,9 +1,9 @@
 import { clampCommandTime } from '@tipahiya/domain/applyCommand';
-import type { TripCommand } from '@tipahiya/domain/commands';
+import { listCommandFixes, type TripCommand } from '@tipahiya/domain/commands';
 import type { PaymentMethod, Trip } from '@tipahiya/domain/records';
 import { HOUR_MS, MINUTE_MS } from '@tipahiya/domain/time';
 import { cancelTrip, completeTrip, createDistanceFields } from '@tipahiya/domain/trip';
-import { completeMeasuredTrip, measureFixes } from '@tipahiya/domain/tripDistance';
+import { completeMeasuredTrip, measureFixes, updateOrigin } from '@tipahiya/domain/tripDistance';
 import { recordAudit } from '../audit';
 import type { DataContext, OperatorContext } from '../context';
 import { requireRecord } from '../database';
@@ -81,7 +81,12 @@ export function completeFromTrack(trip: Trip, commands: TripCommand[], now: numb
     startedAt: clampCommandTime(trip, start, now),
     endedAt: null,
   };
-  const measured = measureFixes(reopened, start.fix ? [start.fix, ...fixes] : fixes, trip.odometerSessionId);
+  const arriveIndex = commands.findIndex(({ action }) => action.type === 'arrive');
+  const atOrigin = updateOrigin(
+    reopened,
+    commands.slice(arriveIndex, startIndex + 1).flatMap(listCommandFixes),
+  );
+  const measured = measureFixes(atOrigin, [...listCommandFixes(start), ...fixes], trip.odometerSessionId);
   return completeMeasuredTrip(measured, clampCommandTime(reopened, driven[driven.length - 1], now));
 }
 

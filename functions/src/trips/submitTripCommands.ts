@@ -1,6 +1,6 @@
 import type { CallableInput } from '@tipahiya/domain/api';
 import type { CommandResult } from '@tipahiya/domain/applyCommand';
-import type { TripCommand } from '@tipahiya/domain/commands';
+import { listCommandFixes, type TripCommand } from '@tipahiya/domain/commands';
 import { Refusal } from '@tipahiya/domain/refusal';
 import { isCommandProcessed, replayCommands } from '@tipahiya/domain/replayCommands';
 import { isTripCurrent, isTripLive } from '@tipahiya/domain/trip';
@@ -18,9 +18,7 @@ function sharePositionWithRider(
   tripId: string,
   commands: TripCommand[],
 ): void {
-  const latest = commands
-    .flatMap(({ action, fix }) => (action.type === 'fixes' ? action.fixes : (fix ?? [])))
-    .pop();
+  const latest = commands.flatMap(listCommandFixes).pop();
   if (!latest) return;
   transaction.update(db.rideViews.doc(tripId), { driverPosition: { lat: latest.lat, lng: latest.lng } });
 }
