@@ -13,7 +13,8 @@ const LOCATION_CHOICES: Record<LocationProblem | '', string> = {
 };
 
 export function PhoneSection({ simulator: { device, activity } }: { simulator: Simulator }): ReactElement {
-  const { locationProblem, isNetworkCut, isBatteryRestricted, clockErrorMs } = useStore(device);
+  const { locationProblem, isNetworkCut, isGpsSignalLost, isBatteryRestricted, clockErrorMs } =
+    useStore(device);
   const outputs = useStore(activity, state => state.outputs);
   return (
     <>
@@ -41,6 +42,14 @@ export function PhoneSection({ simulator: { device, activity } }: { simulator: S
             onChange={({ target }) => device.setState({ isNetworkCut: target.checked })}
           />
           Cut the network
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            checked={isGpsSignalLost}
+            onChange={({ target }) => device.setState({ isGpsSignalLost: target.checked })}
+          />
+          No GPS signal
         </label>
         <label>
           <input

@@ -2,7 +2,7 @@ import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestor
 import type { Simulator } from './simulator';
 
 /** Makes the page's own network APIs obey `isNetworkCut`, as a page cannot switch on airplane mode. */
-export function installNetworkSwitch({ device, events }: Simulator, firestore: Firestore): void {
+export function installNetworkSwitch({ device }: Simulator, firestore: Firestore): void {
   const isCut = (): boolean => device.getState().isNetworkCut;
   const realFetch = window.fetch.bind(window);
   window.fetch = (input, init) =>
@@ -10,7 +10,6 @@ export function installNetworkSwitch({ device, events }: Simulator, firestore: F
   Object.defineProperty(navigator, 'onLine', { get: () => !isCut() });
 
   if (isCut()) void disableNetwork(firestore);
-  events.on('shutdown', () => disableNetwork(firestore));
   device.subscribe(({ isNetworkCut }, previous) => {
     if (isNetworkCut === previous.isNetworkCut) return;
     void (isNetworkCut ? disableNetwork(firestore) : enableNetwork(firestore));

@@ -18,8 +18,12 @@ function createSimulatedLocation({
     isBatteryRestricted: async () => device.getState().isBatteryRestricted,
     openBatterySettings: async () => recordOutput('settings', 'Battery settings'),
     getLastKnownFix: async () => takeParkedFix(),
-    getCurrentFix: async () => takeParkedFix(),
-    setFixHandler: handler => events.on('fixes', handler),
+    getCurrentFix: async () => (device.getState().isGpsSignalLost ? null : takeParkedFix()),
+    setFixHandler(handler) {
+      events.on('fixes', fixes => {
+        if (!device.getState().isGpsSignalLost) void handler(fixes);
+      });
+    },
     async startTracking() {
       activity.setState({ isTracking: true });
       if (!activity.getState().isDriving) events.emit('fixes', [takeParkedFix()]);

@@ -16,6 +16,8 @@ export interface DeviceState {
   fixTime: number;
   hasAskedPermission: boolean;
   locationProblem: LocationProblem | null;
+  /** The receiver is on but delivers no fixes. */
+  isGpsSignalLost: boolean;
   isBatteryRestricted: boolean;
   isNetworkCut: boolean;
   /** How wrong the phone's clock is. */
@@ -37,7 +39,7 @@ export interface Simulator {
     isDriving: boolean;
     isScreenAwake: boolean;
   }>;
-  events: EventEmitter<{ fixes: [Fix[]]; push: []; shutdown: [] }>;
+  events: EventEmitter<{ fixes: [Fix[]]; push: [] }>;
   recordOutput(kind: DeviceOutput['kind'], text: string): void;
   takeParkedFix(): Fix;
   /** Drives from the present position through `path`, `speedFactor` times faster than life. */
@@ -56,6 +58,7 @@ const INITIAL_DEVICE: DeviceState = {
   fixTime: Date.now(),
   hasAskedPermission: false,
   locationProblem: null,
+  isGpsSignalLost: false,
   isBatteryRestricted: false,
   isNetworkCut: false,
   clockErrorMs: 0,

@@ -112,6 +112,10 @@ export const rideText: typeof english = {
     endEarlyBody: distance => `ড্রপ এখনও ${distance} দূরে।`,
     endEarlyConfirm: 'হ্যাঁ, এখানেই শেষ',
     keepDriving: 'চালিয়ে যান',
+    unmeasuredTitle: 'ভাড়া কম হতে পারে',
+    unmeasuredBody: 'জিপিএস ট্রিপের শেষ অংশ মাপেনি। পুরো ভাড়ার জন্য খোলা জায়গায় অপেক্ষা করুন।',
+    unmeasuredConfirm: 'এই ভাড়াতেই শেষ করুন',
+    waitForGps: 'জিপিএসের অপেক্ষা করুন',
   },
   tripNotices: {
     rider_cancelled: { title: 'যাত্রী ট্রিপ বাতিল করেছেন', body: 'আপনি পরের ট্রিপ নিতে পারেন।' },

@@ -110,6 +110,10 @@ export const rideText = {
     endEarlyBody: (distance: string): string => `The drop is still ${distance} away.`,
     endEarlyConfirm: 'Yes, end here',
     keepDriving: 'Keep driving',
+    unmeasuredTitle: 'The fare may be too low',
+    unmeasuredBody: 'GPS has not measured the last part of the trip. Wait under open sky for the full fare.',
+    unmeasuredConfirm: 'End with this fare',
+    waitForGps: 'Wait for GPS',
   },
   tripNotices: {
     rider_cancelled: { title: 'The rider cancelled', body: 'You are free for the next ride.' },

@@ -109,6 +109,10 @@ export const rideText: typeof english = {
     endEarlyBody: distance => `ड्रॉप अभी ${distance} दूर है।`,
     endEarlyConfirm: 'हाँ, यहीं खत्म करें',
     keepDriving: 'चलते रहें',
+    unmeasuredTitle: 'किराया कम बन सकता है',
+    unmeasuredBody: 'जीपीएस ने ट्रिप का आखिरी हिस्सा नहीं मापा है। पूरे किराए के लिए खुले में रुकें।',
+    unmeasuredConfirm: 'इसी किराए पर खत्म करें',
+    waitForGps: 'जीपीएस का इंतज़ार करें',
   },
   tripNotices: {
     rider_cancelled: { title: 'सवारी ने ट्रिप रद्द कर दी', body: 'आप अगली सवारी ले सकते हैं।' },
