@@ -17,9 +17,7 @@ export default defineConfig({
     launchOptions: getChromiumLaunchOptions(),
   },
   projects: [
-    // First, because the emulator's bulk writes slow down with every listener that it has served.
-    { name: 'acceptance-volume', testDir: 'test/acceptance', testMatch: 'volume.spec.ts' },
-    { name: 'acceptance', testDir: 'test/acceptance', testIgnore: 'volume.spec.ts' },
+    { name: 'acceptance', testDir: 'test/acceptance' },
     { name: 'screens', testDir: 'test/screens', timeout: 600_000 },
   ],
 });

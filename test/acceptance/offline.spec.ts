@@ -1,9 +1,9 @@
-import { HOUR_MS } from '@tipahiya/domain/time';
+import { HOUR_MS, MINUTE_MS } from '@tipahiya/domain/time';
 import { bookTrip } from '@tipahiya/functions/trips/review';
 import { locateJunction } from '../../dev/town/town';
 import { listDriverRecords, readBalance, sendRide } from '../support/backend';
 import { clearRateLimits, expect, test } from '../support/fixtures';
-import { DROP, listCollidingCodes } from '../support/journeys';
+import { DROP, listCollidingCodes, offsetFromStand } from '../support/journeys';
 
 function countOutboxKeys(app) {
   return app.page.evaluate(() => Object.keys(localStorage).filter(key => key.startsWith('outbox:')).length);
@@ -105,20 +105,47 @@ test('an app killed at 1 km and reopened at 3 km bridges and flags the gap', asy
   await app.startRide(ride);
   await app.drivePath([locateJunction(5.25, 3), locateJunction(4, 3)]);
 
-  await app.page.evaluate(
-    position => {
-      window.simulator.activity.setState({ isTracking: false });
-      window.simulator.device.setState(({ fixTime }) => ({ position, fixTime: fixTime + 340_000 }));
-    },
-    locateJunction(4, 8),
-  );
-  await app.relaunch();
+  await app.relaunchAt(locateJunction(4, 8), 340_000);
   await expect(app.findValue('Distance so far', '3.0 km')).toBeVisible();
   await app.tap('End trip');
 
   await expect
     .poll(ride.readTrip)
     .toMatchObject({ farePaise: 4000, flags: expect.arrayContaining(['long_gap']) });
+});
+
+test('an app killed for 7 km of an 8 km trip charges the whole fare at the drop', async ({
+  onlineApp: app,
+  server,
+}) => {
+  const drop = offsetFromStand(8400);
+  const ride = await sendRide(server, { drop: { ...DROP, ...drop } });
+  await app.startRide(ride);
+  await app.drivePath([offsetFromStand(1400)]);
+
+  await app.relaunchAt(drop, 20 * MINUTE_MS);
+  await expect(app.findValue('Distance so far', '8.0 km')).toBeVisible();
+  await app.tap('End trip');
+
+  await expect.poll(ride.readTrip).toMatchObject({ farePaise: 9000, flags: ['long_gap'] });
+});
+
+test('"End trip" warns of a low fare until GPS has measured the last part', async ({
+  onlineApp: app,
+  server,
+}) => {
+  const drop = offsetFromStand(1900);
+  await app.startRide(await sendRide(server, { drop: { ...DROP, ...drop } }));
+  await app.setDevice({ isGpsSignalLost: true });
+  await app.relaunchAt(drop, 5 * MINUTE_MS);
+
+  await app.tap('End trip');
+  await expect(app.findText('The fare may be too low')).toBeVisible();
+  await app.setDevice({ isGpsSignalLost: false });
+  await expect(app.findText('The fare may be too low')).toBeHidden();
+  await app.tap('End trip');
+
+  await expect(app.findValue('Fare', '₹25')).toBeVisible();
 });
 
 test('a code refused after a dead zone is asked for again, and the trip is then booked whole', async ({

@@ -1,4 +1,5 @@
 import { rewriteAll } from '@tipahiya/functions/privacy/rewriteAll';
+import { removeAllListeners } from '../support/emulatorListeners';
 import { expect, test } from '../support/fixtures';
 import { createTestDriver } from '../support/identities';
 import { DROP } from '../support/journeys';
@@ -9,8 +10,8 @@ test.beforeEach(async ({ server }) => {
   driver = await createTestDriver(server);
 });
 // Left in the emulator, these trips would slow the tests that follow.
-test.afterEach(async ({ app, server }) => {
-  await app.closeListeners();
+test.afterEach(async ({ server }) => {
+  await removeAllListeners(server);
   await rewriteAll(server.db.trips.where('driverId', '==', driver.id), (batch, ref) => batch.delete(ref));
 });
 

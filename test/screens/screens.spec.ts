@@ -83,6 +83,14 @@ async function tourCashRide({ signedInApp: app, server, capture }) {
   await app.findButton(trip.endTrip).waitFor();
   await app.drivePath([offsetFromStand(1850)]);
   await capture('in-trip', trip.fareSoFar);
+  await app.tap(trip.endTrip);
+  await capture('end-early', trip.endEarlyTitle);
+  await app.setDevice({ isGpsSignalLost: true });
+  await app.relaunch();
+  await app.tap(trip.endTrip);
+  await capture('end-unmeasured', trip.unmeasuredTitle);
+  await app.tap(trip.waitForGps);
+  await app.setDevice({ isGpsSignalLost: false });
   await app.tap(safety.title);
   await capture('safety', safety.sharePosition);
   await app.tap(safety.report);

@@ -57,15 +57,20 @@ export class DriverApp {
     await this.page.goto(`${APP_URL}/?phone`);
   }
 
-  /** The emulator keeps evaluating the listeners of a page that vanishes, which slows every later write. */
-  async closeListeners() {
-    await this.page.evaluate(() => window.simulator?.events.emit('shutdown'));
-    await this.page.waitForTimeout(50);
+  async relaunch() {
+    await this.page.reload();
   }
 
-  async relaunch() {
-    await this.closeListeners();
-    await this.page.reload();
+  /** Relaunches at `position`, as if the phone had killed the app `durationMs` ago. */
+  async relaunchAt(position, durationMs) {
+    await this.page.evaluate(
+      ([position, durationMs]) => {
+        window.simulator.activity.setState({ isTracking: false });
+        window.simulator.device.setState(({ fixTime }) => ({ position, fixTime: fixTime + durationMs }));
+      },
+      [position, durationMs],
+    );
+    await this.relaunch();
   }
 
   setDevice(change) {

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { createInProcessServer } from '../../dev/server/inProcessServer';
 import { DriverApp } from './DriverApp';
+import { removeAllListeners } from './emulatorListeners';
 import { createTestDriver } from './identities';
 
 export { expect };
@@ -25,12 +26,11 @@ export const test = base.extend({
   server: [createInProcessServer(), { scope: 'worker' }],
 
   app: async ({ page, server, language }, provide) => {
+    await removeAllListeners(server);
     await Promise.all([resetTown(server), clearRateLimits(server)]);
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
-    const app = new DriverApp(page, language);
-    await provide(app);
-    await app.closeListeners();
+    await provide(new DriverApp(page, language));
     expect(pageErrors).toEqual([]);
   },
 
