@@ -23,6 +23,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const vehicle = useStore(useDriverServices().position.store, state => state.vehicle);
   const [isFollowing, setFollowing] = useState(true);
+  const [topAreaHeight, setTopAreaHeight] = useState(0);
   const [panelHeight, setPanelHeight] = useState(0);
   const destinations = [
     { route: 'Earnings', icon: 'chart-simple', label: text.earnings.title },
@@ -36,10 +37,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
       <ThemedMap
         camera={isFollowing ? 'north_up' : 'free'}
         vehicle={vehicle}
-        insets={{ top, bottom: panelHeight + CONTROLS_HEIGHT }}
+        insets={{ top: top + topAreaHeight, bottom: panelHeight + CONTROLS_HEIGHT }}
         onPan={() => setFollowing(false)}
       />
-      <ScrollView style={[styles.topArea, { marginTop: top }]} contentContainerStyle={styles.topContent}>
+      <ScrollView
+        style={[styles.topArea, { marginTop: top }]}
+        contentContainerStyle={styles.topContent}
+        onLayout={event => setTopAreaHeight(event.nativeEvent.layout.height)}
+      >
         <TodayBar onPress={() => navigation.navigate('Earnings')} />
         <HomeNotices onCorrectProfile={() => navigation.navigate('EditVehicle')} />
       </ScrollView>

@@ -1,24 +1,18 @@
 import type { ReactElement } from 'react';
-import { EmptyState, LoadingState, Screen } from '../../../shared/components/layout';
-import { useText } from '../../../shared/i18n/TextContext';
-import { useIsConnected } from '../../hooks/useIsConnected';
+import { Screen } from '../../../shared/components/layout';
+import { LoadStatus } from '../../components/LoadStatus';
+import { useAction } from '../../hooks/useAction';
+import { useAppServices } from '../../providers/services';
 import { SignOutRow } from '../account/SignOutRow';
 
+/** The profile arrives by a listener, which restarts as soon as a probe reaches the server. */
 export function ProfileLoadingScreen(): ReactElement {
-  const { common } = useText();
-  const isConnected = useIsConnected();
+  const probe = useAction(useAppServices().probeServer);
   return (
     <Screen footer={<SignOutRow />}>
-      {isConnected ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon="tower-broadcast"
-          tone="warning"
-          title={common.loadFailed}
-          body={common.loadFailedBody}
-        />
-      )}
+      <LoadStatus
+        query={{ data: undefined, isError: false, isFetching: probe.isRunning, refetch: probe.run }}
+      />
     </Screen>
   );
 }

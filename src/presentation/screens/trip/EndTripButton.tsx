@@ -1,6 +1,8 @@
+import { formatRupees } from '@tipahiya/domain/money';
 import { useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { findEndWarning } from '../../../modules/trip/endWarning';
+import { quoteFare } from '../../../modules/trip/tripService';
 import { Button } from '../../../shared/components/button';
 import { formatDistance } from '../../../shared/i18n/format';
 import { useText } from '../../../shared/i18n/TextContext';
@@ -14,7 +16,8 @@ import { useDriverServices } from '../../providers/services';
 export function EndTripButton(): ReactElement {
   const { trips, position } = useDriverServices();
   const { trip: text, units } = useText();
-  const warning = findEndWarning(useTrip(), useStore(position.store, position.getRecentFix));
+  const trip = useTrip();
+  const warning = findEndWarning(trip, useStore(position.store, position.getRecentFix));
   const [isConfirming, setConfirming] = useState(false);
   const end = useAction(trips.endTrip);
   const dialogProps = { onConfirm: trips.endTrip, onDismiss: () => setConfirming(false) };
@@ -45,7 +48,7 @@ export function EndTripButton(): ReactElement {
           {...dialogProps}
           title={text.unmeasuredTitle}
           body={text.unmeasuredBody}
-          confirmLabel={text.unmeasuredConfirm}
+          confirmLabel={text.unmeasuredConfirm(formatRupees(quoteFare(trip)))}
           isDestructive
           dismissLabel={text.waitForGps}
         />

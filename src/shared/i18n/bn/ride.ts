@@ -114,7 +114,7 @@ export const rideText: typeof english = {
     keepDriving: 'চালিয়ে যান',
     unmeasuredTitle: 'ভাড়া কম হতে পারে',
     unmeasuredBody: 'জিপিএস ট্রিপের শেষ অংশ মাপেনি। পুরো ভাড়ার জন্য খোলা জায়গায় অপেক্ষা করুন।',
-    unmeasuredConfirm: 'এই ভাড়াতেই শেষ করুন',
+    unmeasuredConfirm: fare => `${fare} ভাড়াতেই শেষ করুন`,
     waitForGps: 'জিপিএসের অপেক্ষা করুন',
   },
   tripNotices: {

@@ -112,7 +112,7 @@ export const rideText = {
     keepDriving: 'Keep driving',
     unmeasuredTitle: 'The fare may be too low',
     unmeasuredBody: 'GPS has not measured the last part of the trip. Wait under open sky for the full fare.',
-    unmeasuredConfirm: 'End with this fare',
+    unmeasuredConfirm: (fare: string): string => `End now for ${fare}`,
     waitForGps: 'Wait for GPS',
   },
   tripNotices: {

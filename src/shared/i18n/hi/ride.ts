@@ -111,7 +111,7 @@ export const rideText: typeof english = {
     keepDriving: 'चलते रहें',
     unmeasuredTitle: 'किराया कम बन सकता है',
     unmeasuredBody: 'जीपीएस ने ट्रिप का आखिरी हिस्सा नहीं मापा है। पूरे किराए के लिए खुले में रुकें।',
-    unmeasuredConfirm: 'इसी किराए पर खत्म करें',
+    unmeasuredConfirm: fare => `${fare} में ही खत्म करें`,
     waitForGps: 'जीपीएस का इंतज़ार करें',
   },
   tripNotices: {
