@@ -1,4 +1,4 @@
-import * as v from './validation';
+import * as v from 'valibot';
 import type { CommandResult } from './applyCommand';
 import { MAX_COMMANDS_PER_BATCH, tripCommandSchema } from './commands';
 import { fixSchema, pointSchema } from './fix';

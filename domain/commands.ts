@@ -1,4 +1,4 @@
-import * as v from './validation';
+import * as v from 'valibot';
 import { fixSchema, type Fix } from './fix';
 import { createCodeSchema, START_CODE_LENGTH } from './input';
 import { DRIVER_CANCEL_REASONS } from './records';

@@ -1,4 +1,4 @@
-import * as v from './validation';
+import * as v from 'valibot';
 
 export const pointSchema = v.object({
   lat: v.pipe(v.number(), v.minValue(-90), v.maxValue(90)),

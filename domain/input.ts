@@ -1,4 +1,4 @@
-import * as v from './validation';
+import * as v from 'valibot';
 import { convertToPaise } from './money';
 
 /** Validation messages are these keys, which the app translates. */

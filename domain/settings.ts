@@ -1,4 +1,4 @@
-import * as v from './validation';
+import * as v from 'valibot';
 
 /** Throws an error that names every missing or invalid setting. It omits values, which may be secrets. */
 export function parseSettings<Schema extends v.GenericSchema>(

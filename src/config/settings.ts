@@ -1,5 +1,5 @@
 import { parseSettings } from '@tipahiya/domain/settings';
-import * as v from '@tipahiya/domain/validation';
+import * as v from 'valibot';
 
 const textSchema = v.pipe(v.string(), v.trim(), v.nonEmpty());
 

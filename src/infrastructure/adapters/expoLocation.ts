@@ -1,5 +1,4 @@
 import { fixSchema, type Fix } from '@tipahiya/domain/fix';
-import * as v from '@tipahiya/domain/validation';
 import { isBatteryOptimizationEnabledAsync, isLowPowerModeEnabledAsync } from 'expo-battery';
 import { openSettings, sendIntent } from 'expo-linking';
 import {
@@ -21,6 +20,7 @@ import {
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Platform } from 'react-native';
+import * as v from 'valibot';
 import type { LocationProblem, LocationService } from '../ports';
 
 const TASK_NAME = 'tipahiya-location';

@@ -1,4 +1,3 @@
-import * as v from '@tipahiya/domain/validation';
 import {
   useForm,
   type DefaultValues,
@@ -6,6 +5,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
+import * as v from 'valibot';
 
 /** A flat form checked by `schema`. `@hookform/resolvers` would bundle both libraries a second time. */
 export function useSchemaForm<Input extends FieldValues, Output>(

@@ -1,6 +1,6 @@
 import { nameSchema } from '@tipahiya/domain/input';
-import * as v from '@tipahiya/domain/validation';
 import type { ReactElement } from 'react';
+import * as v from 'valibot';
 import { TextField } from '../../../shared/components/form';
 import { useText } from '../../../shared/i18n/TextContext';
 import { ActionDialog } from '../../components/ActionDialog';

@@ -1,7 +1,7 @@
 import type { CodeDelivery } from '@tipahiya/domain/api';
 import { formatPhone, phoneSchema } from '@tipahiya/domain/input';
-import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { Card } from '../../../shared/components/card';
 import { TextField } from '../../../shared/components/form';

@@ -1,10 +1,10 @@
 import type { CodeDelivery } from '@tipahiya/domain/api';
 import { phoneSchema } from '@tipahiya/domain/input';
-import * as v from '@tipahiya/domain/validation';
 import { Layout } from '@ui-kitten/components';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { Button } from '../../../shared/components/button';
 import { TextField } from '../../../shared/components/form';

@@ -1,7 +1,7 @@
 import { kilometresSchema } from '@tipahiya/domain/input';
-import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import * as v from 'valibot';
 import { useStore } from 'zustand';
 import { selectMetersLeft } from '../../../modules/range/batteryRange';
 import { Button, Touchable } from '../../../shared/components/button';

@@ -1,8 +1,8 @@
 import { CALLABLE_SCHEMAS } from '@tipahiya/domain/api';
 import { isStandardRegistration, phoneSchema } from '@tipahiya/domain/input';
-import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import * as v from 'valibot';
 import type { ProfileDraft } from '../../../modules/profile/profile';
 import { Button } from '../../../shared/components/button';
 import { AmountRow, Card } from '../../../shared/components/card';

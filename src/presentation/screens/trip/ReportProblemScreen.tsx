@@ -1,7 +1,7 @@
 import { noteSchema } from '@tipahiya/domain/input';
 import { PROBLEM_TOPICS, type ProblemTopic } from '@tipahiya/domain/records';
-import * as v from '@tipahiya/domain/validation';
 import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { RadioList, TextField } from '../../../shared/components/form';
 import { EmptyState, Screen } from '../../../shared/components/layout';

@@ -1,8 +1,8 @@
 import { amountSchema, formatPhone } from '@tipahiya/domain/input';
 import { convertToRupees, formatRupees } from '@tipahiya/domain/money';
-import * as v from '@tipahiya/domain/validation';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
+import * as v from 'valibot';
 import { Button } from '../../../shared/components/button';
 import { TextField } from '../../../shared/components/form';
 import { Dialog } from '../../../shared/components/popup';
