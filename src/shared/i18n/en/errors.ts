@@ -27,7 +27,7 @@ const refusals: Record<RefusalReason, [title: string, advice: string]> = {
   wrong_state: ['This has already changed', 'Check the screen and try again.'],
   route_unavailable: ['No route found', 'Use your maps app.'],
   too_many_reports: ['This trip has too many reports', 'Contact the office.'],
-  below_minimum: ['Minimum withdrawal is ₹100', 'Withdraw ₹100 or more at a time.'],
+  below_minimum: ['Minimum withdrawal is ₹100', 'Enter ₹100 or more.'],
   insufficient_balance: ['That is more than your balance', 'Enter a smaller amount.'],
   balance_remaining: ['You still have money in your wallet', 'Withdraw it before deleting your account.'],
   transfer_pending: ['A payment is still on its way', 'Try again once it has finished.'],
