@@ -156,7 +156,7 @@ for (const minutes of [10, -10]) {
     await app.relaunch();
     await expect(app.findText('You are online')).toBeVisible();
     await sendRide(server);
-    await expect(app.page.getByRole('timer')).toHaveText(/^1[0-5]$/);
+    await expect(app.page.getByRole('timer')).toHaveText('15');
   });
 }
 

@@ -164,7 +164,7 @@ test('changing the phone’s clock does not shorten the wait', async ({ onlineAp
 
   await app.setDevice({ isNetworkCut: true, clockErrorMs: 10 * MINUTE_MS });
 
-  await expect(app.page.getByRole('group', { name: /^Waiting for rider: 4:5[0-5]$/ })).toBeVisible();
+  await expect(app.findValue('Waiting for rider', '4:55')).toBeVisible();
 });
 
 test('the driver is told when the rider cancels', async ({ onlineApp: app, server }) => {
