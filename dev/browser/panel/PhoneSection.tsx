@@ -12,6 +12,21 @@ const LOCATION_CHOICES: Record<LocationProblem | '', string> = {
   gps_off: 'GPS off',
 };
 
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+}
+
+function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
+  return (
+    <label>
+      <input type="checkbox" checked={isChecked} onChange={({ target }) => onChange(target.checked)} />
+      {label}
+    </label>
+  );
+}
+
 export function PhoneSection({ simulator: { device, activity } }: { simulator: Simulator }): ReactElement {
   const { locationProblem, isNetworkCut, isGpsSignalLost, isBatteryRestricted, clockErrorMs } =
     useStore(device);
@@ -35,38 +50,26 @@ export function PhoneSection({ simulator: { device, activity } }: { simulator: S
             ))}
           </select>
         </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={isNetworkCut}
-            onChange={({ target }) => device.setState({ isNetworkCut: target.checked })}
-          />
-          Cut the network
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={isGpsSignalLost}
-            onChange={({ target }) => device.setState({ isGpsSignalLost: target.checked })}
-          />
-          No GPS signal
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={isBatteryRestricted}
-            onChange={({ target }) => device.setState({ isBatteryRestricted: target.checked })}
-          />
-          Battery saver
-        </label>
-        <label>
-          <input
-            type="checkbox"
-            checked={clockErrorMs !== 0}
-            onChange={({ target }) => device.setState({ clockErrorMs: target.checked ? 10 * MINUTE_MS : 0 })}
-          />
-          Clock ten minutes fast
-        </label>
+        <Checkbox
+          label="Cut the network"
+          isChecked={isNetworkCut}
+          onChange={isChecked => device.setState({ isNetworkCut: isChecked })}
+        />
+        <Checkbox
+          label="No GPS signal"
+          isChecked={isGpsSignalLost}
+          onChange={isChecked => device.setState({ isGpsSignalLost: isChecked })}
+        />
+        <Checkbox
+          label="Battery saver"
+          isChecked={isBatteryRestricted}
+          onChange={isChecked => device.setState({ isBatteryRestricted: isChecked })}
+        />
+        <Checkbox
+          label="Clock ten minutes fast"
+          isChecked={clockErrorMs !== 0}
+          onChange={isChecked => device.setState({ clockErrorMs: isChecked ? 10 * MINUTE_MS : 0 })}
+        />
         <p>Reload the page to kill and reopen the app.</p>
       </section>
       <section>
